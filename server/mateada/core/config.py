@@ -1,0 +1,30 @@
+"""Settings, read from environment variables."""
+
+from pathlib import Path
+
+from pydantic import HttpUrl, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str
+    database_pool_size: int = 16
+    jwt_secret: SecretStr
+    media_directory: Path
+    public_url: HttpUrl | None = None
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def validate_jwt_secret(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS:
+            raise ValueError(
+                f"JWT_SECRET must have at least {MIN_SECRET_LENGTH} random characters; "
+                "generate one with `openssl rand -hex 32`"
+            )
+        return secret

@@ -1,0 +1,9 @@
+"""Production entry point: `uvicorn mateada.main:app`."""
+
+from mateada.app import create_app
+from mateada.core.clock import SystemClock
+from mateada.core.config import Settings
+from mateada.services import Services
+
+settings = Settings()
+app = create_app(settings, Services(clock=SystemClock()))

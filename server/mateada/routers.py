@@ -1,0 +1,21 @@
+from mateada.auth.router import router as auth_router
+from mateada.badges.router import router as badges_router
+from mateada.catalog.router import router as catalog_router
+from mateada.checkins.router import router as checkins_router
+from mateada.core.health import router as health_router
+from mateada.feed.router import router as feed_router
+from mateada.posts.router import router as posts_router
+from mateada.reviews.router import router as reviews_router
+from mateada.users.router import router as users_router
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    catalog_router,
+    badges_router,
+    users_router,
+    posts_router,
+    reviews_router,
+    checkins_router,
+    feed_router,
+]

@@ -1,0 +1,10 @@
+"""What an entry point hands to the app: each has a production and a development implementation."""
+
+from dataclasses import dataclass
+
+from mateada.core.clock import Clock
+
+
+@dataclass(frozen=True)
+class Services:
+    clock: Clock

@@ -1,0 +1,35 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from mateada.auth.schemas import DisplayName
+from mateada.catalog.schemas import FlavorProfile
+from mateada.core.schemas import Schema, UserText
+from mateada.users.models import Language
+
+
+class AccountUpdateRequest(Schema):
+    """An omitted field keeps its value. A null `avatarMediaId` removes the avatar."""
+
+    display_name: DisplayName | None = None
+    bio: Annotated[UserText, Field(max_length=160)] | None = None
+    language: Language | None = None
+    avatar_media_id: UUID | None = None
+
+
+class UserSummary(Schema):
+    id: UUID
+    display_name: str
+    avatar_url: str | None
+
+
+class ProfileResponse(UserSummary):
+    """`checkinCount`, `variantCount` and `tasteProfile` cover the posts that the viewer may see."""
+
+    bio: str
+    created_at: datetime
+    checkin_count: int
+    variant_count: int
+    taste_profile: FlavorProfile

@@ -1,0 +1,1 @@
+"""Who may see what: one SQL condition per content type. Imports models only."""

@@ -1,0 +1,18 @@
+from sqlalchemy import ColumnElement, and_, or_
+
+from mateada.catalog.models import CatalogEntry, CatalogStatus
+from mateada.visibility.moderation import passes_moderation
+from mateada.visibility.users import UserId
+
+
+def is_entry_visible(entry: type[CatalogEntry], viewer_id: UserId) -> ColumnElement[bool]:
+    """Whether a brand or variant can be read by ID."""
+    return passes_moderation(entry.hidden, entry.created_by, viewer_id)
+
+
+def is_entry_listed(entry: type[CatalogEntry], viewer_id: UserId) -> ColumnElement[bool]:
+    """A pending brand or variant is listed only for its author."""
+    is_author = entry.created_by.is_not(None) & (entry.created_by == viewer_id)
+    return and_(
+        is_entry_visible(entry, viewer_id), or_(entry.status == CatalogStatus.ACTIVE, is_author)
+    )

@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, or_
+from sqlalchemy.orm import aliased
+
+from mateada.reports.models import Report, ReportStatus
+from mateada.visibility.users import UserId, is_moderator
+
+report = aliased(Report)
+
+
+def passes_moderation(
+    hidden: SQLColumnExpression[bool],
+    author_id: SQLColumnExpression[UUID | None],
+    viewer_id: UserId,
+) -> ColumnElement[bool]:
+    """Hidden content is visible only to its author and moderators."""
+    return or_(~hidden, author_id.is_not(None) & (author_id == viewer_id), is_moderator(viewer_id))
+
+
+def has_open_report(target_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(report.target_id == target_id, report.status == ReportStatus.OPEN)
+        .correlate_except(report)
+    )

@@ -1,0 +1,454 @@
+"""Create initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
+    op.execute(
+        r"""
+        CREATE FUNCTION normalize_text(input text) RETURNS text
+        LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+        RETURN btrim(regexp_replace(lower(unaccent('unaccent', input)), '\s+', ' ', 'g'))
+        """
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "redirects",
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("source_id", name=op.f("pk_redirects")),
+    )
+    op.create_index(op.f("ix_redirects_target_id"), "redirects", ["target_id"], unique=False)
+    op.create_table(
+        "rondas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rondas")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_text(display_name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("bio", sa.Text(), server_default="", nullable=False),
+        sa.Column("avatar_media_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("en", "es", "pt", name="language"),
+            server_default="en",
+            nullable=False,
+        ),
+        sa.Column("is_moderator", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "is_active",
+            sa.Boolean(),
+            sa.Computed("suspended_at IS NULL AND deleted_at IS NULL", persisted=True),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_avatar_media_id"), "users", ["avatar_media_id"], unique=False)
+    op.create_index(
+        "ix_users_inactive", "users", ["id"], unique=False, postgresql_where="NOT is_active"
+    )
+    op.create_index(
+        op.f("ix_users_search_name"),
+        "users",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "brands",
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("colors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_text(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("status", sa.Enum("pending", "active", name="catalogstatus"), nullable=False),
+        sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_brands_created_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brands")),
+    )
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("follower_id <> followee_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(
+        op.f("ix_follows_followee_id_created_at_follower_id"),
+        "follows",
+        ["followee_id", "created_at", "follower_id"],
+        unique=False,
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Enum("photo", "video", name="mediatype"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_media_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "store",
+                "brand",
+                "review",
+                "checkin",
+                "comment",
+                "story",
+                "ronda",
+                "user",
+                name="targettype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "resolved", name="reportstatus"),
+            server_default="open",
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
+    op.create_table(
+        "ronda_members",
+        sa.Column("ronda_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("history_visible_from", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ronda_id"], ["rondas.id"], name=op.f("fk_ronda_members_ronda_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ronda_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ronda_id", "user_id", name=op.f("pk_ronda_members")),
+    )
+    op.create_index(op.f("ix_ronda_members_user_id"), "ronda_members", ["user_id"], unique=False)
+    op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_stores_created_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+    )
+    op.create_index(op.f("ix_stores_created_by"), "stores", ["created_by"], unique=False)
+    op.create_table(
+        "variants",
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "style",
+            sa.Enum(
+                "traditional", "elaborated", "flavored", "no_stems", "other", name="variantstyle"
+            ),
+            nullable=False,
+        ),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("review_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("overall_sum", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("smoothness_sum", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("bitterness_sum", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("intensity_sum", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("value_sum", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_text(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "status", postgresql.ENUM(name="catalogstatus", create_type=False), nullable=False
+        ),
+        sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_variants_brand_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_variants_created_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_variants")),
+    )
+    op.create_index(op.f("ix_variants_brand_id"), "variants", ["brand_id"], unique=False)
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Enum("review", "checkin", name="posttype"), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), server_default="", nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("overall", sa.SmallInteger(), nullable=True),
+        sa.Column("smoothness", sa.SmallInteger(), nullable=True),
+        sa.Column("bitterness", sa.SmallInteger(), nullable=True),
+        sa.Column("intensity", sa.SmallInteger(), nullable=True),
+        sa.Column("value", sa.SmallInteger(), nullable=True),
+        sa.Column(
+            "audience", sa.Enum("followers", "rondas", "private", name="audience"), nullable=True
+        ),
+        sa.Column("consumed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("local_date", sa.Date(), nullable=True),
+        sa.Column("local_hour", sa.SmallInteger(), nullable=True),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "type <> 'checkin' OR num_nulls(audience, consumed_at, local_date, local_hour) = 0",
+            name=op.f("ck_posts_checkin_columns"),
+        ),
+        sa.CheckConstraint(
+            "type <> 'review' OR num_nulls(overall, smoothness, bitterness, intensity, value) = 0",
+            name=op.f("ck_posts_review_columns"),
+        ),
+        sa.CheckConstraint("bitterness BETWEEN 1 AND 5", name=op.f("ck_posts_bitterness_range")),
+        sa.CheckConstraint("intensity BETWEEN 1 AND 5", name=op.f("ck_posts_intensity_range")),
+        sa.CheckConstraint("overall BETWEEN 1 AND 5", name=op.f("ck_posts_overall_range")),
+        sa.CheckConstraint("smoothness BETWEEN 1 AND 5", name=op.f("ck_posts_smoothness_range")),
+        sa.CheckConstraint("value BETWEEN 1 AND 5", name=op.f("ck_posts_value_range")),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_posts_media_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_posts_store_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["variant_id"], ["variants.id"], name=op.f("fk_posts_variant_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_consumed_at_id"),
+        "posts",
+        ["author_id", "consumed_at", "id"],
+        unique=False,
+        postgresql_where="type = 'checkin'",
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_created_at_id"),
+        "posts",
+        ["author_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_local_date"),
+        "posts",
+        ["author_id", "local_date"],
+        unique=False,
+        postgresql_where="type = 'checkin'",
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_variant_id"),
+        "posts",
+        ["author_id", "variant_id"],
+        unique=True,
+        postgresql_where="type = 'review'",
+    )
+    op.create_index(
+        op.f("ix_posts_media_id"),
+        "posts",
+        ["media_id"],
+        unique=False,
+        postgresql_where="media_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_posts_store_id"),
+        "posts",
+        ["store_id"],
+        unique=False,
+        postgresql_where="store_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_posts_variant_id_created_at_id"),
+        "posts",
+        ["variant_id", "created_at", "id"],
+        unique=False,
+        postgresql_where="type = 'review'",
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        "comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "post_shares",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("ronda_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_shares_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["ronda_id"], ["rondas.id"], name=op.f("fk_post_shares_ronda_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "ronda_id", name=op.f("pk_post_shares")),
+    )
+    op.create_index(
+        op.f("ix_post_shares_ronda_id_created_at_post_id"),
+        "post_shares",
+        ["ronda_id", "created_at", "post_id"],
+        unique=False,
+    )
+    op.create_table(
+        "reactions",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("like", "love", "mate", name="reactionkind"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_reactions_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_reactions")),
+    )
+    op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
+    op.create_table(
+        "user_badges",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "badge_code",
+            sa.Enum(
+                "first_sip",
+                "explorer",
+                "critic",
+                "streak_7",
+                "globetrotter",
+                "circle_founder",
+                name="badgecode",
+            ),
+            nullable=False,
+        ),
+        sa.Column("earned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_user_badges_post_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_badges_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "badge_code", name=op.f("pk_user_badges")),
+    )
+    op.create_index(op.f("ix_user_badges_post_id"), "user_badges", ["post_id"], unique=False)
+    op.create_foreign_key(
+        op.f("fk_users_avatar_media_id"),
+        "users",
+        "media",
+        ["avatar_media_id"],
+        ["id"],
+        ondelete="SET NULL",
+    )
