@@ -1,0 +1,11 @@
+import { baseApi } from './baseApi';
+
+export const { useListBadgesQuery } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listBadges: build.query({
+      query: (userId) => ({ url: `/users/${userId}/badges` }),
+      transformResponse: (page) => page.items,
+      providesTags: ['Profile'],
+    }),
+  }),
+});

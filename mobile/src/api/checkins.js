@@ -1,0 +1,30 @@
+import { baseApi, invalidateOnSuccess } from './baseApi';
+import { definePagedQuery } from './pagedQuery';
+
+export const {
+  useListCheckinsInfiniteQuery,
+  useGetCalendarQuery,
+  useListRecentVariantsQuery,
+  useCreateCheckinMutation,
+} = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listCheckins: definePagedQuery(build, {
+      query: ({ userId, date }) => ({ url: `/users/${userId}/checkins`, params: { date } }),
+      providesTags: ['PostList'],
+    }),
+    getCalendar: build.query({
+      query: ({ userId, today }) => ({ url: `/users/${userId}/calendar`, params: { today } }),
+      providesTags: ['Profile'],
+    }),
+    listRecentVariants: build.query({
+      query: () => ({ url: '/me/recent-variants' }),
+      transformResponse: (page) => page.items,
+      providesTags: ['Profile'],
+    }),
+    createCheckin: build.mutation({
+      /** @param {import('./schema').CheckinRequest} data */
+      query: (data) => ({ method: 'POST', url: '/checkins', data }),
+      invalidatesTags: invalidateOnSuccess(['PostList', 'Profile']),
+    }),
+  }),
+});

@@ -1,0 +1,12 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** Settings of the phone, which outlive a sign-out. */
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: { appearance: 'system', language: 'system' },
+  reducers: {
+    preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
+  },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;
