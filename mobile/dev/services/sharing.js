@@ -1,0 +1,3 @@
+export const sharing = {
+  shareText: async (message) => window.prompt('Preview of the share sheet', message),
+};

@@ -1,0 +1,21 @@
+import { authRoutes } from '../screens/auth/routes';
+import { catalogRoutes } from '../screens/catalog/routes';
+import { checkinRoutes } from '../screens/checkins/routes';
+import { postRoutes } from '../screens/posts/routes';
+import { reviewRoutes } from '../screens/reviews/routes';
+import { settingsRoutes } from '../screens/settings/routes';
+
+/**
+ * The screens of the root stack, above the tabs.
+ *
+ * @type {{name: string, component: Function, path?: string, isForm?: boolean, isGuestOnly?: boolean}[]}
+ * `path` is the deep link. A form slides up. A guest-only screen closes on sign-in.
+ */
+export const STACK_ROUTES = [
+  ...authRoutes,
+  ...catalogRoutes,
+  ...checkinRoutes,
+  ...postRoutes,
+  ...reviewRoutes,
+  ...settingsRoutes,
+];

@@ -1,0 +1,9 @@
+import { BrandsScreen } from '../screens/catalog/BrandsScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen';
+import { OwnProfileScreen } from '../screens/users/OwnProfileScreen';
+
+export const TAB_ROUTES = [
+  { name: 'Feed', component: FeedScreen, path: 'feed', icon: 'home' },
+  { name: 'Brands', component: BrandsScreen, path: 'brands', icon: 'leaf' },
+  { name: 'Profile', component: OwnProfileScreen, path: 'profile', icon: 'person-circle' },
+];

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+
+import { useBadgeCelebration } from '../components/badges/useBadgeCelebration';
+import { useAccountSync } from '../hooks/useAccountSync';
+import { selectHasSessionExpired } from '../state/authSlice';
+
+function useExpiredSessionRedirect() {
+  const navigation = useNavigation();
+  const hasSessionExpired = useSelector(selectHasSessionExpired);
+  useEffect(() => {
+    if (hasSessionExpired) navigation.navigate('SignIn');
+  }, [hasSessionExpired, navigation]);
+}
+
+/** Background work that continues whichever screen is on top. */
+export function useSessionEffects() {
+  useExpiredSessionRedirect();
+  useAccountSync();
+  useBadgeCelebration();
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { startSession } from '../../state/sessionThunks';
+import { AuthGreeting } from './AuthGreeting';
+import { useSignUpMutation } from '../../api/auth';
+import inputLimits from '../../api/inputLimits.json';
+import { EmailField } from '../../components/auth/EmailField';
+import { PasswordField } from '../../components/auth/PasswordField';
+import { FormScreen, FormTextField, TextButton } from '../../components/ui';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useLocale } from '../../i18n/LocaleProvider';
+
+export function SignUpScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const dispatch = useDispatch();
+  const [signUp] = useSignUpMutation();
+  const form = useApiForm({
+    defaultValues: { displayName: '', email: route.params?.email ?? '', password: '' },
+    inlineErrorFields: ['displayName', 'email', 'password'],
+    onSubmit: async (values) =>
+      dispatch(startSession(await signUp({ ...values, language }).unwrap())),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={t('auth.createAccount')}
+      confirmsDiscard={false}
+      closesOnSave={false}
+    >
+      <AuthGreeting title={t('auth.signUpTitle')} message={t('auth.signUpMessage')} />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('auth.displayName')}
+        limits={inputLimits.SignupRequest.displayName}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <EmailField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
+      <PasswordField isNew control={form.control} onSubmitEditing={form.submitForm} />
+      <TextButton
+        label={t('auth.switchToSignIn')}
+        onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
+      />
+    </FormScreen>
+  );
+}

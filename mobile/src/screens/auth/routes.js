@@ -1,0 +1,7 @@
+import { SignInScreen } from './SignInScreen';
+import { SignUpScreen } from './SignUpScreen';
+
+export const authRoutes = [
+  { name: 'SignIn', component: SignInScreen, isForm: true, isGuestOnly: true },
+  { name: 'SignUp', component: SignUpScreen, isForm: true, isGuestOnly: true },
+];

@@ -1,0 +1,80 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BrandActions } from './BrandActions';
+import { BrandOverview } from './BrandOverview';
+import { ShareBrandButton } from './ShareBrandButton';
+import { VariantChips } from './VariantChips';
+import { useGetBrandQuery } from '../../api/catalog';
+import { FlavorProfileCard } from '../../components/catalog/FlavorProfileCard';
+import { LatestReviews } from '../../components/reviews/LatestReviews';
+import {
+  Column,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Skeleton,
+} from '../../components/ui';
+import { useRefresh } from '../../hooks/useRefresh';
+import { addOpacity } from '../../theme';
+
+function BrandGradient({ color }) {
+  return (
+    <LinearGradient
+      colors={[addOpacity(color, 0.3), addOpacity(color, 0)]}
+      style={styles.gradient}
+    />
+  );
+}
+
+function BrandSkeleton() {
+  return (
+    <Column>
+      <Skeleton height={136} />
+      <Skeleton height={40} />
+      <Skeleton height={280} />
+    </Column>
+  );
+}
+
+export function BrandDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const brandQuery = useGetBrandQuery(route.params.brandId);
+  const refreshScreen = useRefresh(['Catalog', 'PostList']);
+  const brand = brandQuery.currentData;
+  const variant =
+    brand?.variants.find(({ id }) => id === route.params.variantId) ?? brand?.variants[0];
+
+  return (
+    <Screen backdrop={brand && <BrandGradient color={brand.colors[0]} />}>
+      <ScreenHeader>{brand && <ShareBrandButton brand={brand} />}</ScreenHeader>
+      <ScrollContent onRefresh={refreshScreen}>
+        <QueryView query={brandQuery} skeleton={<BrandSkeleton />}>
+          {() => (
+            <>
+              <BrandOverview brand={brand} variant={variant} />
+              {variant && (
+                <>
+                  <VariantChips
+                    variants={brand.variants}
+                    selectedId={variant.id}
+                    onSelect={(variantId) => navigation.setParams({ variantId })}
+                  />
+                  <FlavorProfileCard title={t('brands.flavorProfile')} profile={variant} />
+                  <LatestReviews variantId={variant.id} />
+                </>
+              )}
+            </>
+          )}
+        </QueryView>
+      </ScrollContent>
+      {variant && <BrandActions variantId={variant.id} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 280 },
+});

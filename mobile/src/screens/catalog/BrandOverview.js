@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { Pack } from '../../components/catalog/Pack';
+import { RatingStars } from '../../components/catalog/Rating';
+import { AppText, Column, Row } from '../../components/ui';
+import { getFlagEmoji } from '../../i18n/countries';
+import { useLocale } from '../../i18n/LocaleProvider';
+
+/** @param {{brand: import('../../api/schema').BrandResponse, variant?: import('../../api/schema').VariantResponse}} props */
+export function BrandOverview({ brand, variant = { brand } }) {
+  const { t } = useTranslation();
+  const { formatCountry, formatRating, language } = useLocale();
+  // A brand that a user added is described in that user's language only.
+  const description = brand.description[language] ?? Object.values(brand.description)[0];
+
+  return (
+    <Row gap="md">
+      <Pack variant={variant} height={136} />
+      <Column gap="xs" flex={1}>
+        <AppText variant="overline" color="onSurfaceVariant">
+          {getFlagEmoji(brand.country)} {formatCountry(brand.country)}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {brand.name}
+        </AppText>
+        <Row wrap gap="xs">
+          {brand.rating !== null && (
+            <>
+              <AppText aria-hidden variant="rowTitle">
+                {formatRating(brand.rating)}
+              </AppText>
+              <RatingStars rating={brand.rating} />
+            </>
+          )}
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('ratings.reviewCount', { count: brand.reviewCount })}
+          </AppText>
+        </Row>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {description}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import { formatRFC3339 } from 'date-fns/formatRFC3339';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { AudienceField } from './AudienceField';
+import { VariantField } from './VariantField';
+import { useCreateCheckinMutation } from '../../api/checkins';
+import inputLimits from '../../api/inputLimits.json';
+import { FormScreen, FormTextField, useToast } from '../../components/ui';
+import { useApiForm } from '../../hooks/useApiForm';
+import { checkinDefaultsChanged } from '../../state/draftsSlice';
+
+export function CheckinForm({ initialVariant, recentVariants }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { showToast } = useToast();
+  const checkinDefaults = useSelector((state) => state.drafts.checkinDefaults);
+  // One ID for every attempt, so that a retry after a lost response posts nothing twice.
+  const [checkinId] = useState(randomUUID);
+  const [createCheckin] = useCreateCheckinMutation();
+
+  async function postCheckin({ variant, note, audience }) {
+    const consumedAt = formatRFC3339(new Date(), { fractionDigits: 3 });
+    await createCheckin({
+      id: checkinId,
+      variantId: variant.id,
+      consumedAt,
+      note,
+      audience,
+    }).unwrap();
+    dispatch(checkinDefaultsChanged({ audience }));
+    showToast(t('checkins.saved'));
+  }
+
+  const form = useApiForm({
+    defaultValues: { variant: initialVariant, note: '', ...checkinDefaults },
+    draftKey: 'checkin',
+    inlineErrorFields: ['note'],
+    onSubmit: postCheckin,
+  });
+
+  return (
+    <FormScreen title={t('checkins.checkIn')} form={form} submitLabel={t('checkins.checkIn')}>
+      <VariantField control={form.control} recentVariants={recentVariants} />
+      <FormTextField
+        multiline
+        isLabelHidden
+        control={form.control}
+        name="note"
+        label={t('checkins.note')}
+        placeholder={t('checkins.notePlaceholder')}
+        limits={inputLimits.CheckinRequest.note}
+      />
+      <AudienceField control={form.control} />
+    </FormScreen>
+  );
+}

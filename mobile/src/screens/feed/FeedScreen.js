@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useListFeedInfiniteQuery } from '../../api/feed';
+import { GourdLogo } from '../../components/art/Gourd';
+import { GuestState } from '../../components/auth/GuestState';
+import {
+  CHECKIN_BUTTON_CLEARANCE,
+  FloatingCheckinButton,
+} from '../../components/checkins/FloatingCheckinButton';
+import { PostList } from '../../components/posts/PostList';
+import { EmptyState, Screen, ScrollContent, TabHeader } from '../../components/ui';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+
+function EmptyFeed() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      title={t('feed.empty')}
+      actions={[{ label: t('brands.browse'), onPress: () => navigation.navigate('Brands') }]}
+    />
+  );
+}
+
+function Feed() {
+  const feedQuery = useListFeedInfiniteQuery();
+  return (
+    <>
+      <PostList
+        query={feedQuery}
+        emptyState={<EmptyFeed />}
+        bottomClearance={CHECKIN_BUTTON_CLEARANCE}
+      />
+      <FloatingCheckinButton />
+    </>
+  );
+}
+
+export function FeedScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  return (
+    <Screen>
+      <TabHeader title={t('common.appName')} color="primary" leading={<GourdLogo height={36} />} />
+      {user ? (
+        <Feed />
+      ) : (
+        <ScrollContent>
+          <GuestState
+            artwork="circle"
+            title={t('feed.guestTitle')}
+            message={t('feed.guestMessage')}
+          />
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { PostDetailScreen } from './PostDetailScreen';
+
+export const postRoutes = [
+  { name: 'PostDetail', component: PostDetailScreen, path: 'posts/:postId' },
+];

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ProfileTotals } from './ProfileTotals';
+import { useListCheckinsInfiniteQuery } from '../../api/checkins';
+import { useListUserReviewsInfiniteQuery } from '../../api/reviews';
+import { BadgeSection } from '../../components/badges/BadgeSection';
+import { FlavorProfileCard } from '../../components/catalog/FlavorProfileCard';
+import { CheckinCalendar } from '../../components/checkins/CheckinCalendar';
+import { PostList } from '../../components/posts/PostList';
+import { EmptyState, ScrollContent } from '../../components/ui';
+import { useRefresh } from '../../hooks/useRefresh';
+
+function useBrowseBrandsAction() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return {
+    label: t('brands.browse'),
+    onPress: () => navigation.navigate('Home', { screen: 'Brands' }, { pop: true }),
+  };
+}
+
+export function OverviewTab({ profile, isOwn, header }) {
+  const { t } = useTranslation();
+  const browseAction = useBrowseBrandsAction();
+  const refreshProfile = useRefresh(['Profile']);
+  return (
+    <ScrollContent onRefresh={refreshProfile}>
+      {header}
+      <FlavorProfileCard
+        title={t('profile.tasteProfile')}
+        profile={profile.tasteProfile}
+        emptyActions={isOwn ? [browseAction] : []}
+      />
+      <BadgeSection userId={profile.id} />
+      <CheckinCalendar userId={profile.id} />
+      <ProfileTotals profile={profile} />
+    </ScrollContent>
+  );
+}
+
+export function HistoryTab({ profile, isOwn, header }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checkinsQuery = useListCheckinsInfiniteQuery({ userId: profile.id });
+  const checkinAction = {
+    label: t('checkins.checkIn'),
+    onPress: () => navigation.navigate('Checkin'),
+  };
+  return (
+    <PostList
+      query={checkinsQuery}
+      header={header}
+      emptyState={
+        <EmptyState
+          artwork="gourd"
+          title={t('profile.noCheckins')}
+          actions={isOwn ? [checkinAction] : []}
+        />
+      }
+    />
+  );
+}
+
+export function ReviewsTab({ profile, isOwn, header }) {
+  const { t } = useTranslation();
+  const browseAction = useBrowseBrandsAction();
+  const reviewsQuery = useListUserReviewsInfiniteQuery(profile.id);
+  return (
+    <PostList
+      query={reviewsQuery}
+      header={header}
+      emptyState={
+        <EmptyState
+          artwork="sprigs"
+          title={t('profile.noReviews')}
+          actions={isOwn ? [browseAction] : []}
+        />
+      }
+    />
+  );
+}

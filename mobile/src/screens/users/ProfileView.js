@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProfileHeader } from './ProfileHeader';
+import { HistoryTab, OverviewTab, ReviewsTab } from './ProfileTabs';
+import { useGetProfileQuery } from '../../api/users';
+import { Column, QueryView, ScrollContent, SegmentedControl, Skeleton } from '../../components/ui';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+
+const TABS = { overview: OverviewTab, history: HistoryTab, reviews: ReviewsTab };
+
+function ProfileSkeleton() {
+  return (
+    <Column>
+      <Skeleton height={44} />
+      <Skeleton height={270} />
+      <Skeleton height={90} />
+    </Column>
+  );
+}
+
+/** `action` is the control beside the name. */
+export function ProfileView({ userId, action }) {
+  const { t } = useTranslation();
+  const currentUser = useCurrentUser();
+  const profileQuery = useGetProfileQuery(userId);
+  const [tabName, setTabName] = useState('overview');
+  const isOwn = currentUser?.id === userId;
+  const profile = profileQuery.currentData;
+
+  if (!profile || profileQuery.error?.status === 404) {
+    return (
+      <ScrollContent>
+        {isOwn && <ProfileHeader profile={currentUser} action={action} />}
+        <QueryView query={profileQuery} skeleton={<ProfileSkeleton />} />
+      </ScrollContent>
+    );
+  }
+
+  const Tab = TABS[tabName];
+  const header = (
+    <>
+      <ProfileHeader profile={profile} action={action} />
+      <SegmentedControl
+        label={t('tabs.profile')}
+        options={Object.keys(TABS).map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}
+        value={tabName}
+        onChange={setTabName}
+      />
+    </>
+  );
+  return <Tab profile={profile} isOwn={isOwn} header={header} />;
+}
