@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { buildCheckin } from '../../../test/factories';
+import { mockApi, mockList } from '../../../test/mockApi';
+import { advanceTime, pressButton, renderScreen } from '../../../test/render';
+import { FeedScreen } from './FeedScreen';
+
+const firstPage = { items: [buildCheckin({ note: 'First page' })], nextCursor: 'next' };
+const secondPage = {
+  items: [buildCheckin({ id: 'checkin-2', note: 'Second page' })],
+  nextCursor: null,
+};
+
+async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await advanceTime();
+}
+
+async function scrollToSecondPage(secondResponse) {
+  mockApi.onGet('/feed').reply(({ params }) => (params.cursor ? secondResponse : [200, firstPage]));
+  await renderScreen(FeedScreen);
+  fireEvent(screen.getByText('First page'), 'endReached');
+  await advanceTime();
+}
+
+it('loads the next page at the end of the list', async () => {
+  await scrollToSecondPage([200, secondPage]);
+
+  expect(screen.getByText('Second page')).toBeOnTheScreen();
+});
+
+it('shows the error of a failed next page', async () => {
+  await scrollToSecondPage([500]);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Something went wrong/);
+});
+
+it('shows new posts after pull to refresh', async () => {
+  mockList('/feed', []);
+  await renderScreen(FeedScreen);
+  mockList('/feed', [buildCheckin({ note: 'Just poured' })]);
+
+  await pullToRefresh();
+
+  expect(screen.getByText('Just poured')).toBeOnTheScreen();
+});
+
+it('keeps the posts when a refresh fails', async () => {
+  mockList('/feed', [buildCheckin({ note: 'Still here' })]);
+  await renderScreen(FeedScreen);
+  mockApi.onGet('/feed').networkError();
+
+  await pullToRefresh();
+
+  expect(screen.getByText('Still here')).toBeOnTheScreen();
+});
+
+it('links to Brands when it is empty', async () => {
+  mockList('/feed', []);
+  const { onNavigate } = await renderScreen(FeedScreen);
+
+  await pressButton('Browse brands');
+
+  expect(onNavigate).toHaveBeenCalledWith('Brands', undefined);
+});
+
+it('invites a guest to create an account', async () => {
+  const { onNavigate } = await renderScreen(FeedScreen, { user: null });
+
+  await pressButton('Create account');
+
+  expect(onNavigate).toHaveBeenCalledWith('SignUp', undefined);
+});

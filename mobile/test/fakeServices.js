@@ -1,0 +1,11 @@
+export function createFakeServices() {
+  return {
+    apiUrl: 'https://api.example.com',
+    sharing: { shareText: jest.fn(async () => {}) },
+    tokenStorage: {
+      readToken: jest.fn(async () => null),
+      writeToken: jest.fn(async () => {}),
+      deleteToken: jest.fn(async () => {}),
+    },
+  };
+}
