@@ -4,8 +4,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const serverDirectory = path.join(import.meta.dirname, '..', 'server');
-const executable = process.platform === 'win32' ? 'Scripts/python.exe' : 'bin/python';
-const pythonPath = path.join(serverDirectory, '.venv', executable);
+const pythonPath = path.join(serverDirectory, '.venv/bin/python');
 
 if (!existsSync(pythonPath)) {
   console.error(
