@@ -13,7 +13,13 @@ NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
 
 
 class EventType(StrEnum):
+    # `id` is a post's.
     FEED_ITEM = "feed.item"
+    REACTIONS_CHANGED = "reactions.changed"
+    COMMENTS_CHANGED = "comments.changed"
+    # `id` is a notification's.
+    NOTIFICATION_CREATED = "notification.created"
+    # `id` is a session's.
     SESSION_REVOKED = "session.revoked"
 
 
