@@ -1,4 +1,5 @@
 import { baseApi, invalidateOnSuccess } from './baseApi';
+import { updateCachedItems } from './cachedItems';
 
 /** @typedef {import('./schema').ReviewResponse | import('./schema').CheckinResponse} Post */
 
@@ -14,3 +15,11 @@ export const { useGetPostQuery, useDeletePostMutation } = baseApi.injectEndpoint
     }),
   }),
 });
+
+/**
+ * A thunk that patches a post in every cached list and detail that holds it.
+ * @param {(post: Post) => void} updatePost Mutates a draft.
+ */
+export function updateCachedPost(postId, updatePost) {
+  return updateCachedItems((item) => item.id === postId && 'reactionCounts' in item, updatePost);
+}
