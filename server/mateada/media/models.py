@@ -6,10 +6,19 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from mateada.core.database import Base, PrimaryKey, UserReference
 
+JPEG_CONTENT_TYPE = "image/jpeg"
+
 
 class MediaType(StrEnum):
     PHOTO = auto()
     VIDEO = auto()
+
+
+class MediaSize(StrEnum):
+    """The two files of an upload. A video's thumbnail is its poster."""
+
+    FULL = auto()
+    THUMBNAIL = auto()
 
 
 class Media(Base):
@@ -18,7 +27,14 @@ class Media(Base):
     id: Mapped[PrimaryKey]
     owner_id: Mapped[UserReference] = mapped_column(index=True)
     type: Mapped[MediaType]
+    content_type: Mapped[str] = mapped_column(server_default=JPEG_CONTENT_TYPE)
+    # Videos only.
+    duration_seconds: Mapped[float | None]
     created_at: Mapped[datetime]
+
+    @property
+    def url(self) -> str | None:
+        return build_media_url(self.id)
 
 
 def build_media_url(media_id: UUID | None) -> str | None:

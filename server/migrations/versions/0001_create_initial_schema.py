@@ -158,6 +158,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("type", sa.Enum("photo", "video", name="mediatype"), nullable=False),
+        sa.Column("content_type", sa.Text(), server_default="image/jpeg", nullable=False),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_media_owner_id"), ondelete="CASCADE"
