@@ -12,6 +12,7 @@ from mateada.auth.sessions import delete_expired_sessions
 from mateada.core.clock import Clock
 from mateada.core.config import Settings
 from mateada.core.rate_limits import delete_expired_counters
+from mateada.media.cleanup import delete_expired_media
 
 Job = Callable[[AsyncSession, Settings, datetime], Awaitable[None]]
 
@@ -22,6 +23,7 @@ async def delete_expired_rows(db_session: AsyncSession, _settings: Settings, now
 
 
 CRONTAB: dict[Job, str] = {
+    delete_expired_media: "0 * * * *",
     delete_expired_rows: "30 * * * *",
 }
 

@@ -4,6 +4,7 @@ from mateada.catalog.router import router as catalog_router
 from mateada.checkins.router import router as checkins_router
 from mateada.core.health import router as health_router
 from mateada.feed.router import router as feed_router
+from mateada.media.router import router as media_router
 from mateada.posts.router import router as posts_router
 from mateada.reviews.router import router as reviews_router
 from mateada.users.router import router as users_router
@@ -12,6 +13,7 @@ ROUTERS = [
     health_router,
     auth_router,
     catalog_router,
+    media_router,
     badges_router,
     users_router,
     posts_router,

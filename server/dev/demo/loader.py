@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.context import DemoContext
+from dev.demo.photos import create_demo_photos
 from dev.demo.posts import create_demo_posts
 from dev.demo.users import DEMO_USERS, create_demo_users
 from mateada.core.clock import SystemClock
@@ -17,4 +18,5 @@ async def load_demo_data(db_session: AsyncSession, *, settings: Settings) -> boo
     if not await db_session.scalar(select(User.id).limit(1)):
         await create_demo_users(context)
         await create_demo_posts(context)
+        await create_demo_photos(context)
     return await db_session.get(User, DEMO_USERS[0].id) is not None

@@ -230,6 +230,45 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stores_created_by"), "stores", ["created_by"], unique=False)
     op.create_table(
+        "stories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("caption", sa.Text(), server_default="", nullable=False),
+        sa.Column("audience", sa.Enum("followers", "ronda", name="storyaudience"), nullable=False),
+        sa.Column("ronda_id", sa.Uuid(), nullable=True),
+        sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "audience = 'ronda' OR ronda_id IS NULL", name=op.f("ck_stories_ronda_audience")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_stories_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_stories_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["ronda_id"], ["rondas.id"], name=op.f("fk_stories_ronda_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stories")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_stories_media_id")),
+    )
+    op.create_index(
+        op.f("ix_stories_author_id_expires_at"),
+        "stories",
+        ["author_id", "expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stories_ronda_id_expires_at"),
+        "stories",
+        ["ronda_id", "expires_at"],
+        unique=False,
+        postgresql_where="ronda_id IS NOT NULL",
+    )
+    op.create_table(
         "variants",
         sa.Column("brand_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -362,6 +401,20 @@ def upgrade() -> None:
         unique=False,
         postgresql_where="type = 'review'",
     )
+    op.create_table(
+        "story_views",
+        sa.Column("story_id", sa.Uuid(), nullable=False),
+        sa.Column("viewer_id", sa.Uuid(), nullable=False),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["story_id"], ["stories.id"], name=op.f("fk_story_views_story_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["viewer_id"], ["users.id"], name=op.f("fk_story_views_viewer_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("story_id", "viewer_id", name=op.f("pk_story_views")),
+    )
+    op.create_index(op.f("ix_story_views_viewer_id"), "story_views", ["viewer_id"], unique=False)
     op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
