@@ -6,6 +6,7 @@ from pydantic import AwareDatetime, Field
 
 from mateada.core.schemas import Schema, UserText
 from mateada.posts.models import Audience
+from mateada.rondas.schemas import MAX_RONDAS_PER_USER
 
 
 class CheckinRequest(Schema):
@@ -15,6 +16,7 @@ class CheckinRequest(Schema):
     variant_id: UUID
     consumed_at: AwareDatetime
     audience: Audience
+    ronda_ids: Annotated[list[UUID], Field(max_length=MAX_RONDAS_PER_USER)] | None = None
     note: Annotated[UserText, Field(max_length=280)] | None = None
     store_id: UUID | None = None
     media_id: UUID | None = None

@@ -9,12 +9,14 @@ from mateada.badges.service import award_post_badges, list_post_badges
 from mateada.catalog.variants import get_variant
 from mateada.checkins.limits import clamp_consumed_at, enforce_checkin_limits
 from mateada.checkins.schemas import CheckinRequest
-from mateada.core.errors import ConflictError
+from mateada.core.errors import ConflictError, InvalidInputError
 from mateada.core.events import EventType, publish_event
 from mateada.media.attachments import require_own_photo
-from mateada.posts.models import IS_CHECKIN, Post, PostType
+from mateada.notifications.service import notify_ronda_checkin
+from mateada.posts.models import IS_CHECKIN, Audience, Post, PostType
 from mateada.posts.schemas import SavedPostResponse
 from mateada.posts.service import get_post
+from mateada.rondas.shares import share_post
 from mateada.stores.lookup import get_visible_store
 from mateada.users.lookup import lock_user
 from mateada.visibility.users import USER_ID
@@ -45,6 +47,7 @@ async def create_checkin(
 async def insert_checkin(
     db_session: AsyncSession, *, author_id: UUID, body: CheckinRequest, now: datetime
 ) -> None:
+    validate_audience(body)
     consumed_at = clamp_consumed_at(body.consumed_at, now)
     await enforce_checkin_limits(db_session, user_id=author_id, consumed_at=consumed_at, now=now)
     variant = await get_variant(db_session, variant_id=body.variant_id, viewer_id=author_id)
@@ -71,3 +74,21 @@ async def insert_checkin(
     }
     if not await db_session.scalar(INSERT_STATEMENT, values):
         raise ConflictError("checkin_id_taken", f"id={body.id} belongs to another post")
+    if body.ronda_ids:
+        await share_post(
+            db_session,
+            post_id=body.id,
+            author_id=author_id,
+            ronda_ids=body.ronda_ids,
+            created_at=now,
+        )
+        await notify_ronda_checkin(db_session, actor_id=author_id, post_id=body.id, now=now)
+
+
+def validate_audience(body: CheckinRequest) -> None:
+    if (body.audience is Audience.RONDAS) != bool(body.ronda_ids):
+        raise InvalidInputError(
+            "invalid_input",
+            f"rondaIds must be non-empty exactly when audience is rondas; got {body.audience}",
+            field="rondaIds",
+        )

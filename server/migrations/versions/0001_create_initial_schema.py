@@ -33,14 +33,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_redirects_target_id"), "redirects", ["target_id"], unique=False)
     op.create_table(
-        "rondas",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_rondas")),
-    )
-    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -168,6 +160,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "muted_notification_types",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("follow", "reaction", "comment", "ronda_checkin", name="notificationtype"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_muted_notification_types_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "type", name=op.f("pk_muted_notification_types")),
+    )
+    op.create_table(
+        "notification_read_markers",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("read_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_read_markers_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_read_markers")),
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -202,20 +222,51 @@ def upgrade() -> None:
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
     op.create_table(
-        "ronda_members",
-        sa.Column("ronda_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("history_visible_from", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["ronda_id"], ["rondas.id"], name=op.f("fk_ronda_members_ronda_id"), ondelete="CASCADE"
+        "rondas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_text(name || ' ' || description)", persisted=True),
+            nullable=False,
         ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_ronda_members_user_id"), ondelete="CASCADE"
+        sa.Column(
+            "topic",
+            sa.Enum("friends", "local", "beginners", "traditionalists", "other", name="rondatopic"),
+            nullable=False,
         ),
-        sa.PrimaryKeyConstraint("ronda_id", "user_id", name=op.f("pk_ronda_members")),
+        sa.Column(
+            "visibility", sa.Enum("public", "invite", name="rondavisibility"), nullable=False
+        ),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.Column("membership_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("made_public_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_rondas_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rondas")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_rondas_invite_code")),
     )
-    op.create_index(op.f("ix_ronda_members_user_id"), "ronda_members", ["user_id"], unique=False)
+    op.create_index(op.f("ix_rondas_owner_id"), "rondas", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_rondas_search_text"),
+        "rondas",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_rondas_visibility_membership_count_id"),
+        "rondas",
+        ["visibility", "membership_count", "id"],
+        unique=False,
+    )
     op.create_table(
         "stores",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -229,6 +280,61 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
     )
     op.create_index(op.f("ix_stores_created_by"), "stores", ["created_by"], unique=False)
+    op.create_table(
+        "device_tokens",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Enum("ios", "android", name="deviceplatform"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_device_tokens_token")),
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "ronda_bans",
+        sa.Column("ronda_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ronda_id"], ["rondas.id"], name=op.f("fk_ronda_bans_ronda_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ronda_bans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ronda_id", "user_id", name=op.f("pk_ronda_bans")),
+    )
+    op.create_index(op.f("ix_ronda_bans_user_id"), "ronda_bans", ["user_id"], unique=False)
+    op.create_table(
+        "ronda_members",
+        sa.Column("ronda_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_visited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("history_visible_from", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ronda_id"], ["rondas.id"], name=op.f("fk_ronda_members_ronda_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ronda_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ronda_id", "user_id", name=op.f("pk_ronda_members")),
+    )
+    op.create_index(
+        op.f("ix_ronda_members_ronda_id_joined_at_user_id"),
+        "ronda_members",
+        ["ronda_id", "joined_at", "user_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ronda_members_user_id"), "ronda_members", ["user_id"], unique=False)
     op.create_table(
         "stories",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -499,6 +605,53 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "badge_code", name=op.f("pk_user_badges")),
     )
     op.create_index(op.f("ix_user_badges_post_id"), "user_badges", ["post_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type", postgresql.ENUM(name="notificationtype", create_type=False), nullable=False
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_push_claimed", sa.Boolean(), server_default="false", nullable=False),
+        sa.CheckConstraint(
+            "(type = 'ronda_checkin') = (recipient_id IS NULL)",
+            name=op.f("ck_notifications_recipient"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comments.id"],
+            name=op.f("fk_notifications_comment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_notifications_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_comment_id"), "notifications", ["comment_id"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_post_id"), "notifications", ["post_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_foreign_key(
         op.f("fk_users_avatar_media_id"),
         "users",
