@@ -40,3 +40,8 @@ async def require_visible_user(
 async def lock_user(db_session: AsyncSession, *, user_id: UUID) -> None:
     """Serializes one user's writes until the transaction ends, so that their limits hold."""
     await db_session.execute(LOCK_STATEMENT, {"user_id": user_id})
+
+
+async def lock_user_pair(db_session: AsyncSession, first_id: UUID, second_id: UUID) -> None:
+    """Serializes follows and blocks between two users. Either order locks the same row."""
+    await lock_user(db_session, user_id=min(first_id, second_id))

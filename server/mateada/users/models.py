@@ -24,6 +24,7 @@ class User(Base):
             postgresql_using="gin",
             postgresql_ops={"search_name": "gin_trgm_ops"},
         ),
+        Index(None, "search_name", "id"),
         Index("ix_users_inactive", "id", postgresql_where="NOT is_active"),
     )
 

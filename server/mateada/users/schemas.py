@@ -25,11 +25,22 @@ class UserSummary(Schema):
     avatar_url: str | None
 
 
+class UserListing(UserSummary):
+    """`isFollowed` is whether the viewer follows this user."""
+
+    review_count: int
+    is_followed: bool
+
+
 class ProfileResponse(UserSummary):
     """`checkinCount`, `variantCount` and `tasteProfile` cover the posts that the viewer may see."""
 
     bio: str
     created_at: datetime
+    follower_count: int
+    following_count: int
+    is_followed: bool
+    follows_viewer: bool
     checkin_count: int
     variant_count: int
     taste_profile: FlavorProfile

@@ -11,10 +11,16 @@ from mateada.core.errors import NotFoundError
 from mateada.media.attachments import require_own_photo
 from mateada.posts.models import IS_CHECKIN, Post
 from mateada.users.lookup import USER_SUMMARY_COLUMNS, build_user_summary
-from mateada.users.models import User
+from mateada.users.models import Follow, User
 from mateada.users.schemas import AccountUpdateRequest, ProfileResponse
 from mateada.visibility.posts import is_post_visible
-from mateada.visibility.users import USER_ID, VIEWER_ID, is_user_visible
+from mateada.visibility.users import (
+    USER_ID,
+    VIEWER_ID,
+    is_following,
+    is_user_active,
+    is_user_visible,
+)
 
 POST_TOTALS = (
     select(
@@ -25,8 +31,23 @@ POST_TOTALS = (
     .where(Post.author_id == USER_ID, is_post_visible(VIEWER_ID))
     .subquery()
 )
+FOLLOWER_COUNT = select(func.count()).where(
+    Follow.followee_id == USER_ID, is_user_active(Follow.follower_id)
+)
+FOLLOWING_COUNT = select(func.count()).where(
+    Follow.follower_id == USER_ID, is_user_active(Follow.followee_id)
+)
 PROFILE_STATEMENT = (
-    select(*USER_SUMMARY_COLUMNS, User.bio, User.created_at, POST_TOTALS)
+    select(
+        *USER_SUMMARY_COLUMNS,
+        User.bio,
+        User.created_at,
+        FOLLOWER_COUNT.label("follower_count"),
+        FOLLOWING_COUNT.label("following_count"),
+        is_following(VIEWER_ID, USER_ID).label("is_followed"),
+        is_following(USER_ID, VIEWER_ID).label("follows_viewer"),
+        POST_TOTALS,
+    )
     .join_from(User, POST_TOTALS, true())
     .where(User.id == USER_ID, is_user_visible(USER_ID, VIEWER_ID))
 )
@@ -43,6 +64,10 @@ async def get_profile(
         **vars(build_user_summary(row)),
         bio=row.bio,
         created_at=row.created_at,
+        follower_count=row.follower_count,
+        following_count=row.following_count,
+        is_followed=row.is_followed,
+        follows_viewer=row.follows_viewer,
         checkin_count=row.checkin_count,
         variant_count=row.variant_count,
         taste_profile=FlavorProfile(review_count=row.review_count, axes=calculate_axes(row)),

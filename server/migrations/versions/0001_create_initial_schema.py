@@ -77,6 +77,7 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
+    op.create_index(op.f("ix_users_search_name_id"), "users", ["search_name", "id"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
