@@ -7,6 +7,7 @@ from mateada.feed.router import router as feed_router
 from mateada.media.router import router as media_router
 from mateada.posts.router import router as posts_router
 from mateada.reviews.router import router as reviews_router
+from mateada.rondas.router import router as rondas_router
 from mateada.users.router import router as users_router
 
 ROUTERS = [
@@ -17,6 +18,7 @@ ROUTERS = [
     badges_router,
     users_router,
     posts_router,
+    rondas_router,
     reviews_router,
     checkins_router,
     feed_router,

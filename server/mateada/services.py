@@ -3,8 +3,10 @@
 from dataclasses import dataclass
 
 from mateada.core.clock import Clock
+from mateada.core.email import EmailSender
 
 
 @dataclass(frozen=True)
 class Services:
     clock: Clock
+    email_sender: EmailSender | None = None

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from dev.app import create_dev_settings
 from dev.clock import AdjustableClock
 from dev.database import get_database_url, prepare_database
+from dev.email_sender import ConsoleEmailSender
 from mateada.app import create_app, lifespan
 from mateada.core.database import Base
 from mateada.services import Services
@@ -30,7 +31,7 @@ def settings(worker_id, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def services():
-    return Services(clock=AdjustableClock(NOW))
+    return Services(clock=AdjustableClock(NOW), email_sender=ConsoleEmailSender())
 
 
 @pytest.fixture(scope="session")
@@ -49,6 +50,12 @@ async def session_factory(app) -> async_sessionmaker:
         for table in reversed(Base.metadata.sorted_tables):
             await db_session.execute(table.delete())
     return app.state.session_factory
+
+
+@pytest.fixture
+def sent_emails(services):
+    services.email_sender.sent_emails.clear()
+    return services.email_sender.sent_emails
 
 
 @pytest.fixture

@@ -1,12 +1,15 @@
 """Settings, read from environment variables."""
 
 from pathlib import Path
+from typing import Annotated
 
-from pydantic import HttpUrl, SecretStr, field_validator
+from pydantic import AnyUrl, EmailStr, HttpUrl, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
 
 class Settings(BaseSettings):
@@ -16,6 +19,8 @@ class Settings(BaseSettings):
     database_pool_size: int = 16
     jwt_secret: SecretStr
     media_directory: Path
+    smtp_url: SmtpUrl | None = None
+    email_from: EmailStr | None = None
     public_url: HttpUrl | None = None
 
     @field_validator("jwt_secret")

@@ -25,6 +25,7 @@ from sqlalchemy import (
     tuple_,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.types import TypeEngine
 
 from mateada.core.errors import InvalidInputError
 from mateada.core.schemas import Schema, UserText
@@ -41,6 +42,9 @@ MAX_TIME = datetime(9999, 1, 1, tzinfo=UTC)
 CursorTime = Annotated[AwareDatetime, Field(ge=MIN_TIME, le=MAX_TIME)]
 TIME_CURSOR = TypeAdapter(tuple[CursorTime, UUID])
 NAME_CURSOR = TypeAdapter(tuple[UserText, UUID])
+MAX_COUNT = 2**31 - 1
+CursorCount = Annotated[int, Field(ge=0, le=MAX_COUNT)]
+COUNT_CURSOR = TypeAdapter(tuple[CursorCount, UUID])
 
 
 class Page(Schema, Generic[Item]):
@@ -50,7 +54,7 @@ class Page(Schema, Generic[Item]):
 
 @dataclass(frozen=True)
 class PageRequest:
-    cursor_key: datetime | str
+    cursor_key: datetime | str | int
     cursor_id: UUID
     limit: int
 
@@ -72,8 +76,29 @@ async def parse_name_page(cursor: str = "", limit: PageLimit = DEFAULT_LIMIT) ->
     return PageRequest(*position, limit)
 
 
+async def parse_count_page(cursor: str = "", limit: PageLimit = DEFAULT_LIMIT) -> PageRequest:
+    position = decode_cursor(cursor, COUNT_CURSOR) if cursor else (MAX_COUNT, UUID(int=0))
+    return PageRequest(*position, limit)
+
+
 TimePage = Annotated[PageRequest, Depends(parse_time_page)]
 NamePage = Annotated[PageRequest, Depends(parse_name_page)]
+CountPage = Annotated[PageRequest, Depends(parse_count_page)]
+
+
+def paginate_descending(
+    statement: AnySelect,
+    key_column: SQLColumnExpression[Any],
+    id_column: SQLColumnExpression[UUID],
+    key_type: TypeEngine[Any],
+) -> AnySelect:
+    cursor = tuple_(bindparam("cursor_key", type_=key_type), bindparam("cursor_id", type_=Uuid))
+    return (
+        statement.add_columns(key_column.label("cursor_key"), id_column.label("cursor_id"))
+        .where(tuple_(key_column, id_column) < cursor)
+        .order_by(key_column.desc(), id_column.desc())
+        .limit(bindparam("row_limit", type_=Integer))
+    )
 
 
 def paginate_by_time(
@@ -82,15 +107,16 @@ def paginate_by_time(
     id_column: SQLColumnExpression[UUID],
 ) -> AnySelect:
     """Sorts newest first. Pairs with the `TimePage` dependency."""
-    cursor_time = bindparam("cursor_key", type_=DateTime(timezone=True))
-    return (
-        statement.add_columns(time_column.label("cursor_key"), id_column.label("cursor_id"))
-        .where(
-            tuple_(time_column, id_column) < tuple_(cursor_time, bindparam("cursor_id", type_=Uuid))
-        )
-        .order_by(time_column.desc(), id_column.desc())
-        .limit(bindparam("row_limit", type_=Integer))
-    )
+    return paginate_descending(statement, time_column, id_column, DateTime(timezone=True))
+
+
+def paginate_by_count(
+    statement: AnySelect,
+    count_column: SQLColumnExpression[int],
+    id_column: SQLColumnExpression[UUID],
+) -> AnySelect:
+    """Sorts largest first. Pairs with the `CountPage` dependency."""
+    return paginate_descending(statement, count_column, id_column, Integer())
 
 
 def paginate_by_name(
