@@ -1,11 +1,15 @@
 from mateada.auth.router import router as auth_router
 from mateada.badges.router import router as badges_router
+from mateada.blocks.router import router as blocks_router
 from mateada.catalog.router import router as catalog_router
 from mateada.checkins.router import router as checkins_router
+from mateada.comments.router import router as comments_router
 from mateada.core.health import router as health_router
 from mateada.feed.router import router as feed_router
+from mateada.follows.router import router as follows_router
 from mateada.media.router import router as media_router
 from mateada.posts.router import router as posts_router
+from mateada.reactions.router import router as reactions_router
 from mateada.reviews.router import router as reviews_router
 from mateada.rondas.router import router as rondas_router
 from mateada.users.router import router as users_router
@@ -17,9 +21,13 @@ ROUTERS = [
     media_router,
     badges_router,
     users_router,
+    follows_router,
+    blocks_router,
     posts_router,
     rondas_router,
     reviews_router,
     checkins_router,
+    reactions_router,
+    comments_router,
     feed_router,
 ]

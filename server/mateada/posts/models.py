@@ -43,6 +43,7 @@ class Post(Base):
         Index(None, "author_id", "created_at", "id"),
         Index(None, "author_id", "variant_id", unique=True, postgresql_where="type = 'review'"),
         Index(None, "variant_id", "created_at", "id", postgresql_where="type = 'review'"),
+        Index(None, "created_at", postgresql_where="type = 'review'"),
         Index(None, "author_id", "consumed_at", "id", postgresql_where="type = 'checkin'"),
         Index(None, "author_id", "local_date", postgresql_where="type = 'checkin'"),
         Index(None, "media_id", postgresql_where="media_id IS NOT NULL"),

@@ -488,6 +488,13 @@ def upgrade() -> None:
         postgresql_where="type = 'review'",
     )
     op.create_index(
+        op.f("ix_posts_created_at"),
+        "posts",
+        ["created_at"],
+        unique=False,
+        postgresql_where="type = 'review'",
+    )
+    op.create_index(
         op.f("ix_posts_media_id"),
         "posts",
         ["media_id"],
