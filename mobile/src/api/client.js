@@ -17,23 +17,30 @@ export const httpClient = axios.create({
  */
 
 /** A proxy or the body limit can answer without the API's error body. @returns {ApiError} */
-function buildResponseError(status, body) {
+export function buildResponseError(status, body) {
   const defaultCode = status === 413 ? 'content_too_large' : 'unexpected';
   return { status, code: body?.code ?? defaultCode, fields: body?.fields ?? [] };
 }
 
 /** @returns {ApiError} */
-function convertAxiosError(error) {
-  if (error.response) return buildResponseError(error.response.status, error.response.data);
-  return {
-    status: null,
-    code: error.code === 'ETIMEDOUT' ? 'timeout' : 'no_connection',
-    fields: [],
-  };
+export function buildTransportError(code) {
+  return { status: null, code, fields: [] };
 }
 
-function buildAuthHeaders(token) {
+function convertAxiosError(error) {
+  if (error.response) return buildResponseError(error.response.status, error.response.data);
+  return buildTransportError(error.code === 'ETIMEDOUT' ? 'timeout' : 'no_connection');
+}
+
+export function buildAuthHeaders(token) {
   return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+/** A late response to a request of an earlier session must not end the current one. */
+export function handleSessionExpiry(error, requestToken, { dispatch, getState }) {
+  if (error.code === 'session_expired' && requestToken === getState().auth.token) {
+    dispatch(sessionExpired());
+  }
 }
 
 /** RTK Query's base query. Takes an axios config; `isAnonymous` omits the bearer token. */
@@ -52,10 +59,7 @@ export async function sendRequest(
     return { data: response.data || null };
   } catch (axiosError) {
     const error = convertAxiosError(axiosError);
-    // A late response to a request of an earlier session must not end the current one.
-    if (error.code === 'session_expired' && token === getState().auth.token) {
-      dispatch(sessionExpired());
-    }
+    handleSessionExpiry(error, token, { dispatch, getState });
     return { error };
   }
 }

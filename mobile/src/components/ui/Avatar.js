@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { MediaImage } from './MediaImage';
 import { artColors, fontFamilies, getAccentColor, radii } from '../../theme';
 
 /** @param {{user: import('../../api/schema').UserSummary, size?: number}} props */
@@ -16,6 +17,10 @@ export function Avatar({ user, size = 40 }) {
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.42 }]}>
         {initial}
       </Text>
+      {/* The initial stays visible until the photo has loaded. */}
+      {user.avatarUrl && (
+        <MediaImage isThumbnail url={user.avatarUrl} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
