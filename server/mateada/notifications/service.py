@@ -1,6 +1,7 @@
 """Creates notifications. Sockets and push messages follow when the transaction commits.
 
-Undoing a follow or a reaction needs no call: its notification is listed only while it exists.
+A notification's ID derives from its action, so repeating the action notifies once. Undoing a
+follow or a reaction needs no call: its notification is visible only while it exists.
 """
 
 from datetime import datetime
@@ -22,7 +23,12 @@ async def notify_follow(
     db_session: AsyncSession, *, actor_id: UUID, followee_id: UUID, now: datetime
 ) -> None:
     await create_notification(
-        db_session, NotificationType.FOLLOW, actor_id=actor_id, recipient_id=followee_id, now=now
+        db_session,
+        id=uuid5(actor_id, f"follow/{followee_id}"),
+        type=NotificationType.FOLLOW,
+        actor_id=actor_id,
+        recipient_id=followee_id,
+        created_at=now,
     )
 
 
@@ -31,11 +37,12 @@ async def notify_reaction(
 ) -> None:
     await create_notification(
         db_session,
-        NotificationType.REACTION,
+        id=uuid5(actor_id, f"reaction/{post_id}"),
+        type=NotificationType.REACTION,
         actor_id=actor_id,
-        recipient_id=await get_post_author_id(db_session, post_id=post_id),
+        recipient_id=await db_session.scalar(POST_AUTHOR_STATEMENT, {"post_id": post_id}),
         post_id=post_id,
-        now=now,
+        created_at=now,
     )
 
 
@@ -44,12 +51,13 @@ async def notify_comment(
 ) -> None:
     await create_notification(
         db_session,
-        NotificationType.COMMENT,
+        id=comment_id,
+        type=NotificationType.COMMENT,
         actor_id=actor_id,
-        recipient_id=await get_post_author_id(db_session, post_id=post_id),
+        recipient_id=await db_session.scalar(POST_AUTHOR_STATEMENT, {"post_id": post_id}),
         post_id=post_id,
         comment_id=comment_id,
-        now=now,
+        created_at=now,
     )
 
 
@@ -58,36 +66,18 @@ async def notify_ronda_checkin(
 ) -> None:
     """Notifies the members of every Ronda that the post is shared to. `now` is its `created_at`."""
     await create_notification(
-        db_session, NotificationType.RONDA_CHECKIN, actor_id=actor_id, post_id=post_id, now=now
+        db_session,
+        id=post_id,
+        type=NotificationType.RONDA_CHECKIN,
+        actor_id=actor_id,
+        recipient_id=None,
+        post_id=post_id,
+        created_at=now,
     )
 
 
-async def get_post_author_id(db_session: AsyncSession, *, post_id: UUID) -> UUID:
-    return (await db_session.scalars(POST_AUTHOR_STATEMENT, {"post_id": post_id})).one()
-
-
-async def create_notification(
-    db_session: AsyncSession,
-    notification_type: NotificationType,
-    *,
-    actor_id: UUID,
-    recipient_id: UUID | None = None,
-    post_id: UUID | None = None,
-    comment_id: UUID | None = None,
-    now: datetime,
-) -> None:
-    if recipient_id == actor_id:
+async def create_notification(db_session: AsyncSession, **values: object) -> None:
+    if values["recipient_id"] == values["actor_id"]:
         return
-    # A repeated action has the same ID, so it notifies once.
-    notification_id = uuid5(actor_id, f"{notification_type}/{recipient_id}/{post_id}/{comment_id}")
-    values = {
-        "id": notification_id,
-        "type": notification_type,
-        "actor_id": actor_id,
-        "recipient_id": recipient_id,
-        "post_id": post_id,
-        "comment_id": comment_id,
-        "created_at": now,
-    }
-    if await db_session.scalar(INSERT_STATEMENT, values):
+    if notification_id := await db_session.scalar(INSERT_STATEMENT, values):
         await publish_event(db_session, EventType.NOTIFICATION_CREATED, notification_id)
