@@ -1,6 +1,9 @@
+import { createFakeMediaServices } from './fakeMediaServices';
+
 export function createFakeServices() {
   return {
     apiUrl: 'https://api.example.com',
+    ...createFakeMediaServices(),
     sharing: { shareText: jest.fn(async () => {}) },
     tokenStorage: {
       readToken: jest.fn(async () => null),

@@ -16,6 +16,7 @@ export { getTabBarOffset, TAB_BAR_HEIGHT, useBottomInset } from './insets';
 export { Column, Row } from './Layout';
 export { ListGroup, ListGroupItem } from './ListGroup';
 export { ListRow } from './ListRow';
+export { MediaImage } from './MediaImage';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { ProgressBar } from './ProgressBar';
