@@ -8,6 +8,7 @@ from sqlalchemy import make_url
 from dev.clock import AdjustableClock
 from dev.database import SERVER_DIRECTORY, get_database_url
 from dev.email_sender import ConsoleEmailSender
+from dev.push import RecordingPushSender
 from mateada.app import create_app
 from mateada.core.config import Settings
 from mateada.services import Services
@@ -22,7 +23,11 @@ def create_dev_settings(database_url: str) -> Settings:
 
 
 def create_dev_app(settings: Settings | None = None) -> FastAPI:
-    services = Services(clock=AdjustableClock(), email_sender=ConsoleEmailSender())
+    services = Services(
+        clock=AdjustableClock(),
+        email_sender=ConsoleEmailSender(),
+        push_sender=RecordingPushSender(),
+    )
     app = create_app(settings or create_dev_settings(get_database_url()), services)
     # The browser preview has another origin than the API. Phones need no CORS.
     app.add_middleware(

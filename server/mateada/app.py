@@ -11,6 +11,7 @@ from mateada.core.database import create_engine
 from mateada.core.error_responses import declare_errors, register_error_handlers
 from mateada.core.rate_limits import RateLimiter
 from mateada.jobs import create_scheduler
+from mateada.realtime.dispatcher import run_dispatcher
 from mateada.routers import ROUTERS
 from mateada.services import Services
 
@@ -55,7 +56,9 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.rate_limiter = RateLimiter(rate_limit_engine, services.clock)
     app.state.scheduler = create_scheduler(app.state.session_factory, settings, services.clock)
     app.state.scheduler.start()
-    yield
+    async with run_dispatcher(settings.database_url, services.push_sender) as dispatcher:
+        app.state.dispatcher = dispatcher
+        yield
     app.state.scheduler.shutdown()
     await rate_limit_engine.dispose()
     await engine.dispose()

@@ -7,6 +7,8 @@ from mateada.core.smtp import create_email_sender
 from mateada.services import Services
 
 settings = Settings()
-app = create_app(
-    settings, Services(clock=SystemClock(), email_sender=create_email_sender(settings))
+push_sender = settings.push_sender() if settings.push_sender else None
+services = Services(
+    clock=SystemClock(), email_sender=create_email_sender(settings), push_sender=push_sender
 )
+app = create_app(settings, services)

@@ -8,8 +8,10 @@ from mateada.core.health import router as health_router
 from mateada.feed.router import router as feed_router
 from mateada.follows.router import router as follows_router
 from mateada.media.router import router as media_router
+from mateada.notifications.router import router as notifications_router
 from mateada.posts.router import router as posts_router
 from mateada.reactions.router import router as reactions_router
+from mateada.realtime.router import router as realtime_router
 from mateada.reviews.router import router as reviews_router
 from mateada.rondas.router import router as rondas_router
 from mateada.users.router import router as users_router
@@ -30,4 +32,6 @@ ROUTERS = [
     reactions_router,
     comments_router,
     feed_router,
+    notifications_router,
+    realtime_router,
 ]

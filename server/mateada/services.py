@@ -4,9 +4,11 @@ from dataclasses import dataclass
 
 from mateada.core.clock import Clock
 from mateada.core.email import EmailSender
+from mateada.notifications.push import PushSender
 
 
 @dataclass(frozen=True)
 class Services:
     clock: Clock
     email_sender: EmailSender | None = None
+    push_sender: PushSender | None = None

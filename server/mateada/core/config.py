@@ -3,7 +3,15 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import AnyUrl, EmailStr, HttpUrl, SecretStr, UrlConstraints, field_validator
+from pydantic import (
+    AnyUrl,
+    EmailStr,
+    HttpUrl,
+    ImportString,
+    SecretStr,
+    UrlConstraints,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -22,6 +30,8 @@ class Settings(BaseSettings):
     smtp_url: SmtpUrl | None = None
     email_from: EmailStr | None = None
     public_url: HttpUrl | None = None
+    # A class that implements `PushSender`, as "module:Class".
+    push_sender: ImportString[type] | None = None
 
     @field_validator("jwt_secret")
     @classmethod
