@@ -6,7 +6,20 @@ import common from './common.json';
 import media from './media.json';
 import posts from './posts.json';
 import reviews from './reviews.json';
+import rondas from './rondas.json';
 import settings from './settings.json';
 import users from './users.json';
 
-export default [auth, badges, catalog, checkins, common, media, posts, reviews, settings, users];
+export default [
+  auth,
+  badges,
+  catalog,
+  checkins,
+  common,
+  media,
+  posts,
+  reviews,
+  rondas,
+  settings,
+  users,
+];
