@@ -1,4 +1,4 @@
-import { baseApi, invalidateOnSuccess } from './baseApi';
+import { baseApi } from './baseApi';
 import { definePagedQuery } from './pagedQuery';
 
 export const {
@@ -24,7 +24,10 @@ export const {
     createCheckin: build.mutation({
       /** @param {import('./schema').CheckinRequest} data */
       query: (data) => ({ method: 'POST', url: '/checkins', data }),
-      invalidatesTags: invalidateOnSuccess(['PostList', 'Profile']),
+      invalidatesTags: (_result, error) => {
+        if (!error) return ['PostList', 'Profile'];
+        return error.code === 'not_ronda_member' ? ['JoinedRondas'] : [];
+      },
     }),
   }),
 });

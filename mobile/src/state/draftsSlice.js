@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: { valuesByKey: {}, checkinDefaults: { audience: 'followers' } },
+  initialState: { valuesByKey: {}, checkinDefaults: { audience: 'followers', rondaIds: [] } },
   reducers: {
     draftSaved(state, { payload: { key, values } }) {
       state.valuesByKey[key] = values;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AudienceField } from './AudienceField';
+import { useAudienceResolver } from './useAudienceResolver';
 import { VariantField } from './VariantField';
 import { useCreateCheckinMutation } from '../../api/checkins';
 import inputLimits from '../../api/inputLimits.json';
@@ -12,7 +13,7 @@ import { FormScreen, FormTextField, useToast } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { checkinDefaultsChanged } from '../../state/draftsSlice';
 
-export function CheckinForm({ initialVariant, recentVariants }) {
+export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { showToast } = useToast();
@@ -20,8 +21,13 @@ export function CheckinForm({ initialVariant, recentVariants }) {
   // One ID for every attempt, so that a retry after a lost response posts nothing twice.
   const [checkinId] = useState(randomUUID);
   const [createCheckin] = useCreateCheckinMutation();
+  const resolveAudience = useAudienceResolver();
+  const initialAudience = initialRondaId
+    ? { audience: 'rondas', rondaIds: [initialRondaId] }
+    : checkinDefaults;
 
-  async function postCheckin({ variant, note, audience }) {
+  async function postCheckin({ variant, note, ...values }) {
+    const { audience, rondaIds } = resolveAudience(values);
     const consumedAt = formatRFC3339(new Date(), { fractionDigits: 3 });
     await createCheckin({
       id: checkinId,
@@ -29,13 +35,14 @@ export function CheckinForm({ initialVariant, recentVariants }) {
       consumedAt,
       note,
       audience,
+      rondaIds,
     }).unwrap();
-    dispatch(checkinDefaultsChanged({ audience }));
+    dispatch(checkinDefaultsChanged({ audience, rondaIds }));
     showToast(t('checkins.saved'));
   }
 
   const form = useApiForm({
-    defaultValues: { variant: initialVariant, note: '', ...checkinDefaults },
+    defaultValues: { variant: initialVariant, note: '', ...initialAudience },
     draftKey: 'checkin',
     inlineErrorFields: ['note'],
     onSubmit: postCheckin,

@@ -20,6 +20,7 @@ export function CheckinScreen({ route }) {
       {([recentVariants, variant]) => (
         <CheckinForm
           initialVariant={variant ?? recentVariants[0] ?? null}
+          initialRondaId={route.params?.rondaId}
           recentVariants={recentVariants}
         />
       )}
