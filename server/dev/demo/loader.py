@@ -3,6 +3,7 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.demo.community import create_demo_community
 from dev.demo.context import DemoContext
 from dev.demo.photos import create_demo_photos
 from dev.demo.posts import create_demo_posts
@@ -19,4 +20,5 @@ async def load_demo_data(db_session: AsyncSession, *, settings: Settings) -> boo
         await create_demo_users(context)
         await create_demo_posts(context)
         await create_demo_photos(context)
+        await create_demo_community(context)
     return await db_session.get(User, DEMO_USERS[0].id) is not None
