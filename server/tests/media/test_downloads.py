@@ -3,6 +3,7 @@ import pytest
 from mateada.posts.models import Post
 from mateada.users.models import User
 from tests.media.factories import build_video, create_media
+from tests.rondas.factories import create_ronda
 
 
 @pytest.fixture
@@ -100,3 +101,16 @@ async def test_attaching_video_to_post_returns_404(client, factory, user, varian
     response = await factory.post_checkin(user, variant, mediaId=video["id"])
 
     assert (response.status_code, response.json()["code"]) == (404, "media_not_found")
+
+
+async def test_ronda_photo_is_visible_only_to_members(client, factory, photo, user, variant):
+    member, follower = await factory.create_user(), await factory.create_user()
+    await factory.create_follow(follower, user)
+    ronda = await create_ronda(factory, user, members=[member])
+    await factory.create_checkin(
+        user, variant, mediaId=photo["id"], audience="rondas", rondaIds=[ronda["id"]]
+    )
+
+    assert await get_status(client, photo, member) == 200
+    assert await get_status(client, photo, follower) == 404
+    assert await get_status(client, photo) == 404

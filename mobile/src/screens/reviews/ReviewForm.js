@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { AxisSliderField } from './AxisSliderField';
 import { OverallRatingField } from './OverallRatingField';
 import inputLimits from '../../api/inputLimits.json';
+import { buildRemoteAttachment } from '../../api/media';
 import { useSaveReviewMutation } from '../../api/reviews';
 import { VariantBanner } from '../../components/catalog/VariantBanner';
+import { PhotoButton } from '../../components/media/PhotoButton';
+import { PhotoPreview } from '../../components/media/PhotoPreview';
 import { Card, FormScreen, FormTextField, useToast } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useMediaUpload } from '../../hooks/useMediaUpload';
 import { AXIS_NAMES } from '../../lib/ratings';
 
 const NEW_REVIEW = {
@@ -18,8 +22,18 @@ const NEW_REVIEW = {
   text: '',
 };
 
-function getFormValues({ overall, smoothness, bitterness, intensity, value, text }) {
-  return { overall, smoothness, bitterness, intensity, value, text };
+function getFormValues({
+  overall,
+  smoothness,
+  bitterness,
+  intensity,
+  value,
+  text,
+  mediaId,
+  photoUrl,
+}) {
+  const photo = buildRemoteAttachment(mediaId, photoUrl);
+  return { overall, smoothness, bitterness, intensity, value, text, photo };
 }
 
 /** @param {{variant: import('../../api/schema').VariantSummary, review: import('../../api/schema').ReviewResponse | null}} props */
@@ -27,12 +41,14 @@ export function ReviewForm({ variant, review }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const [saveReview] = useSaveReviewMutation();
+  const upload = useMediaUpload();
   const form = useApiForm({
     defaultValues: getFormValues(review ?? NEW_REVIEW),
     draftKey: `review:${variant.id}`,
     inlineErrorFields: ['text'],
-    onSubmit: async (values) => {
-      await saveReview({ ...values, variantId: variant.id }).unwrap();
+    onSubmit: async ({ photo, ...values }) => {
+      const mediaId = await upload.uploadFile(photo);
+      await saveReview({ ...values, mediaId, variantId: variant.id }).unwrap();
       showToast(t('reviews.saved'));
     },
   });
@@ -58,6 +74,8 @@ export function ReviewForm({ variant, review }) {
         label={t('reviews.text')}
         placeholder={t('reviews.textPlaceholder')}
         limits={inputLimits.ReviewRequest.text}
+        trailing={<PhotoPreview control={form.control} upload={upload} />}
+        footer={<PhotoButton control={form.control} upload={upload} />}
       />
     </FormScreen>
   );
