@@ -1,6 +1,7 @@
 import { authRoutes } from '../screens/auth/routes';
 import { catalogRoutes } from '../screens/catalog/routes';
 import { checkinRoutes } from '../screens/checkins/routes';
+import { mediaRoutes } from '../screens/media/routes';
 import { postRoutes } from '../screens/posts/routes';
 import { reviewRoutes } from '../screens/reviews/routes';
 import { settingsRoutes } from '../screens/settings/routes';
@@ -15,6 +16,7 @@ export const STACK_ROUTES = [
   ...authRoutes,
   ...catalogRoutes,
   ...checkinRoutes,
+  ...mediaRoutes,
   ...postRoutes,
   ...reviewRoutes,
   ...settingsRoutes,

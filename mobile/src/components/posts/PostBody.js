@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RatingStars, RatingValue } from '../catalog/Rating';
 import { VariantBanner } from '../catalog/VariantBanner';
+import { PostPhoto } from '../media/PostPhoto';
 import { AppText, Column, Notice } from '../ui';
 import { AxisMeters } from './AxisMeters';
 
@@ -25,6 +26,7 @@ export function PostBody({ post, showsVariant = true, maxLineCount, onPressVaria
         <Notice tone="warning" icon="eye-off-outline" message={t('common.hiddenByModerator')} />
       )}
       {Boolean(post.note) && <AppText numberOfLines={maxLineCount}>{post.note}</AppText>}
+      {post.photoUrl && <PostPhoto post={post} isPreview={maxLineCount !== undefined} />}
       {showsVariant ? (
         <VariantBanner
           variant={post.variant}

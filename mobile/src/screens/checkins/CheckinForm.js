@@ -9,8 +9,11 @@ import { useAudienceResolver } from './useAudienceResolver';
 import { VariantField } from './VariantField';
 import { useCreateCheckinMutation } from '../../api/checkins';
 import inputLimits from '../../api/inputLimits.json';
+import { PhotoButton } from '../../components/media/PhotoButton';
+import { PhotoPreview } from '../../components/media/PhotoPreview';
 import { FormScreen, FormTextField, useToast } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useMediaUpload } from '../../hooks/useMediaUpload';
 import { checkinDefaultsChanged } from '../../state/draftsSlice';
 
 export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) {
@@ -21,12 +24,13 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) 
   // One ID for every attempt, so that a retry after a lost response posts nothing twice.
   const [checkinId] = useState(randomUUID);
   const [createCheckin] = useCreateCheckinMutation();
+  const upload = useMediaUpload();
   const resolveAudience = useAudienceResolver();
   const initialAudience = initialRondaId
     ? { audience: 'rondas', rondaIds: [initialRondaId] }
     : checkinDefaults;
 
-  async function postCheckin({ variant, note, ...values }) {
+  async function postCheckin({ variant, note, photo, ...values }) {
     const { audience, rondaIds } = resolveAudience(values);
     const consumedAt = formatRFC3339(new Date(), { fractionDigits: 3 });
     await createCheckin({
@@ -34,6 +38,7 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) 
       variantId: variant.id,
       consumedAt,
       note,
+      mediaId: await upload.uploadFile(photo),
       audience,
       rondaIds,
     }).unwrap();
@@ -42,7 +47,7 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) 
   }
 
   const form = useApiForm({
-    defaultValues: { variant: initialVariant, note: '', ...initialAudience },
+    defaultValues: { variant: initialVariant, note: '', photo: null, ...initialAudience },
     draftKey: 'checkin',
     inlineErrorFields: ['note'],
     onSubmit: postCheckin,
@@ -59,6 +64,8 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) 
         label={t('checkins.note')}
         placeholder={t('checkins.notePlaceholder')}
         limits={inputLimits.CheckinRequest.note}
+        trailing={<PhotoPreview control={form.control} upload={upload} />}
+        footer={<PhotoButton control={form.control} upload={upload} />}
       />
       <AudienceField control={form.control} />
     </FormScreen>
