@@ -1,8 +1,10 @@
+import { createFakeConnection } from './fakeConnection';
 import { createFakeMediaServices } from './fakeMediaServices';
 
 export function createFakeServices() {
   return {
     apiUrl: 'https://api.example.com',
+    connection: createFakeConnection(),
     ...createFakeMediaServices(),
     sharing: { shareText: jest.fn(async () => {}) },
     tokenStorage: {
@@ -10,5 +12,6 @@ export function createFakeServices() {
       writeToken: jest.fn(async () => {}),
       deleteToken: jest.fn(async () => {}),
     },
+    VideoPlayer: 'VideoPlayer',
   };
 }

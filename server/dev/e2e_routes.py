@@ -1,7 +1,7 @@
 """Routes with which Playwright tests set up their state."""
 
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Request
 
@@ -10,6 +10,8 @@ from mateada.auth.schemas import SessionResponse
 from mateada.auth.sessions import create_session
 from mateada.core.dependencies import AppSettings, CurrentTime, DatabaseSession
 from mateada.core.schemas import Schema
+from mateada.media.cleanup import delete_expired_media
+from mateada.media.storage import get_media_directory
 from mateada.users.models import User
 
 router = APIRouter(prefix="/e2e")
@@ -39,3 +41,16 @@ async def create_user(
 @router.put("/clock", status_code=204)
 async def set_clock_offset(offset_seconds: int, request: Request) -> None:
     request.app.state.services.clock.offset = timedelta(seconds=offset_seconds)
+
+
+@router.post("/media-cleanup", status_code=204)
+async def run_media_cleanup(
+    db_session: DatabaseSession, settings: AppSettings, now: CurrentTime
+) -> None:
+    await delete_expired_media(db_session, settings, now)
+
+
+@router.get("/users/{owner_id}/media/{media_id}")
+def list_media_files(owner_id: UUID, media_id: UUID, settings: AppSettings) -> list[str]:
+    directory = get_media_directory(settings, owner_id=owner_id, media_id=media_id)
+    return sorted(path.name for path in directory.glob("*"))

@@ -14,6 +14,7 @@ from mateada.reactions.router import router as reactions_router
 from mateada.realtime.router import router as realtime_router
 from mateada.reviews.router import router as reviews_router
 from mateada.rondas.router import router as rondas_router
+from mateada.stories.router import router as stories_router
 from mateada.users.router import router as users_router
 
 ROUTERS = [
@@ -29,6 +30,7 @@ ROUTERS = [
     rondas_router,
     reviews_router,
     checkins_router,
+    stories_router,
     reactions_router,
     comments_router,
     feed_router,

@@ -1,14 +1,18 @@
+import { createConnection } from './connection';
 import { localFiles } from './localFiles';
 import { mediaPicker } from './mediaPicker';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
+import { VideoPlayer } from './VideoPlayer';
 
 export function createDeviceServices(apiUrl) {
   return {
     apiUrl,
+    connection: createConnection(apiUrl),
     localFiles,
     mediaPicker,
     sharing,
     tokenStorage,
+    VideoPlayer,
   };
 }

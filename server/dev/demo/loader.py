@@ -7,6 +7,7 @@ from dev.demo.community import create_demo_community
 from dev.demo.context import DemoContext
 from dev.demo.photos import create_demo_photos
 from dev.demo.posts import create_demo_posts
+from dev.demo.stories import replace_demo_stories
 from dev.demo.users import DEMO_USERS, create_demo_users
 from mateada.core.clock import SystemClock
 from mateada.core.config import Settings
@@ -21,4 +22,5 @@ async def load_demo_data(db_session: AsyncSession, *, settings: Settings) -> boo
         await create_demo_posts(context)
         await create_demo_photos(context)
         await create_demo_community(context)
+    await replace_demo_stories(context)
     return await db_session.get(User, DEMO_USERS[0].id) is not None
