@@ -209,6 +209,21 @@ def upgrade() -> None:
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column(
+            "reason",
+            sa.Enum(
+                "closed",
+                "incorrect",
+                "duplicate",
+                "spam",
+                "offensive",
+                "other",
+                name="reportreason",
+            ),
+            server_default="other",
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), server_default="", nullable=False),
+        sa.Column(
             "status",
             sa.Enum("open", "resolved", name="reportstatus"),
             server_default="open",
@@ -222,6 +237,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_target_id_reporter_id_reason"),
+        "reports",
+        ["target_id", "reporter_id", "reason"],
+        unique=True,
+        postgresql_where="status = 'open'",
+    )
     op.create_table(
         "rondas",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -272,15 +294,89 @@ def upgrade() -> None:
         "stores",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_text(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "latin_grocery",
+                "tea_shop",
+                "health_food",
+                "cafe",
+                "online",
+                "other",
+                name="storetype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("is_approximate", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("city_id", sa.Integer(), nullable=True),
+        sa.Column("city_name", sa.Text(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=True),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column("website_key", sa.Text(), nullable=True),
+        sa.Column(
+            "hours", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "status", sa.Enum("pending", "active", "closed", name="storestatus"), nullable=False
+        ),
         sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_confirmed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nulls(lat, lng, address, city_id, city_name, time_zone) = CASE WHEN type = 'online' THEN 6 ELSE 0 END",
+            name=op.f("ck_stores_location_columns"),
+        ),
+        sa.CheckConstraint(
+            "type <> 'online' OR website IS NOT NULL", name=op.f("ck_stores_online_website")
+        ),
+        sa.CheckConstraint(
+            "abs(lat) <= 90 AND abs(lng) <= 180", name=op.f("ck_stores_position_range")
+        ),
         sa.ForeignKeyConstraint(
             ["created_by"], ["users.id"], name=op.f("fk_stores_created_by"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
     )
+    op.create_index(
+        op.f("ix_stores_city_id"),
+        "stores",
+        ["city_id"],
+        unique=False,
+        postgresql_where="NOT hidden AND status <> 'closed'",
+    )
     op.create_index(op.f("ix_stores_created_by"), "stores", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_stores_lat_lng"),
+        "stores",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_where="NOT hidden AND status <> 'closed'",
+    )
+    op.create_index(
+        op.f("ix_stores_search_name"),
+        "stores",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_stores_website_key"),
+        "stores",
+        ["website_key"],
+        unique=False,
+        postgresql_where="type = 'online'",
+    )
     op.create_table(
         "device_tokens",
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -336,6 +432,28 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_ronda_members_user_id"), "ronda_members", ["user_id"], unique=False)
+    op.create_table(
+        "store_confirmations",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_store_confirmations_store_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_store_confirmations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("store_id", "user_id", name=op.f("pk_store_confirmations")),
+    )
+    op.create_index(
+        op.f("ix_store_confirmations_user_id"), "store_confirmations", ["user_id"], unique=False
+    )
     op.create_table(
         "stories",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -516,6 +634,32 @@ def upgrade() -> None:
         postgresql_where="type = 'review'",
     )
     op.create_table(
+        "store_brands",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_by", sa.Uuid(), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reported_by"],
+            ["users.id"],
+            name=op.f("fk_store_brands_reported_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_store_brands_store_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id"], ["variants.id"], name=op.f("fk_store_brands_variant_id")
+        ),
+        sa.PrimaryKeyConstraint("store_id", "variant_id", name=op.f("pk_store_brands")),
+    )
+    op.create_index(
+        op.f("ix_store_brands_reported_by"), "store_brands", ["reported_by"], unique=False
+    )
+    op.create_index(
+        op.f("ix_store_brands_variant_id"), "store_brands", ["variant_id"], unique=False
+    )
+    op.create_table(
         "story_views",
         sa.Column("story_id", sa.Uuid(), nullable=False),
         sa.Column("viewer_id", sa.Uuid(), nullable=False),
@@ -586,6 +730,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_reactions")),
     )
     op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
+    op.create_table(
+        "stock_absences",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id", "variant_id"],
+            ["store_brands.store_id", "store_brands.variant_id"],
+            name=op.f("fk_stock_absences_store_id_variant_id"),
+            onupdate="CASCADE",
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_stock_absences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "store_id", "variant_id", "user_id", name=op.f("pk_stock_absences")
+        ),
+    )
+    op.create_index(op.f("ix_stock_absences_user_id"), "stock_absences", ["user_id"], unique=False)
     op.create_table(
         "user_badges",
         sa.Column("user_id", sa.Uuid(), nullable=False),
