@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../../i18n/LocaleProvider';
-import { AppText, Avatar, Column, Row } from '../ui';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { AppText, Avatar, Column, Row, Touchable } from '../ui';
+import { useOpenProfile } from '../users/useOpenProfile';
 
 function describePost(t, post) {
   if (post.type === 'review') return t('posts.reviewed');
+  if (post.rondas.length > 0) return post.rondas.map((ronda) => ronda.name).join(', ');
   return post.audience === 'private' ? t('audiences.private.name') : t('posts.checkedIn');
 }
 
@@ -12,9 +16,10 @@ function describePost(t, post) {
 export function PostHeader({ post, children }) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useLocale();
+  const openProfile = useOpenProfile();
   return (
     <Row>
-      <Row gap="md" flex={1}>
+      <Touchable onPress={() => openProfile(post.author.id)} style={styles.author}>
         <Avatar user={post.author} />
         <Column gap="none" flex={1}>
           <AppText variant="rowTitle" numberOfLines={1}>
@@ -24,8 +29,18 @@ export function PostHeader({ post, children }) {
             {describePost(t, post)} · {formatRelativeTime(post.consumedAt ?? post.createdAt)}
           </AppText>
         </Column>
-      </Row>
+      </Touchable>
       {children}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  author: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});

@@ -1,10 +1,14 @@
 import auth from './auth.json';
 import badges from './badges.json';
+import blocks from './blocks.json';
 import catalog from './catalog.json';
 import checkins from './checkins.json';
+import comments from './comments.json';
 import common from './common.json';
+import follows from './follows.json';
 import media from './media.json';
 import posts from './posts.json';
+import reactions from './reactions.json';
 import reviews from './reviews.json';
 import rondas from './rondas.json';
 import settings from './settings.json';
@@ -13,11 +17,15 @@ import users from './users.json';
 export default [
   auth,
   badges,
+  blocks,
   catalog,
   checkins,
+  comments,
   common,
+  follows,
   media,
   posts,
+  reactions,
   reviews,
   rondas,
   settings,

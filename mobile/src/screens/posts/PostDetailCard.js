@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ReactionSummary } from './ReactionSummary';
 import { PostBody } from '../../components/posts/PostBody';
+import { PostFooter } from '../../components/posts/PostFooter';
 import { PostHeader } from '../../components/posts/PostHeader';
 import { PostMenuButton } from '../../components/posts/PostMenuButton';
 import { AppText, Card } from '../../components/ui';
 import { useLocale } from '../../i18n/LocaleProvider';
 
-/** @param {{post: import('../../api/posts').Post}} props */
-export function PostDetailCard({ post }) {
+/** @param {{post: import('../../api/posts').Post, onPressComments: () => void}} props */
+export function PostDetailCard({ post, onPressComments }) {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const navigation = useNavigation();
@@ -32,6 +34,8 @@ export function PostDetailCard({ post }) {
       <AppText variant="caption" color="onSurfaceSubtle">
         {details.join(' · ')}
       </AppText>
+      <PostFooter post={post} onPressComments={onPressComments} />
+      <ReactionSummary post={post} />
     </Card>
   );
 }

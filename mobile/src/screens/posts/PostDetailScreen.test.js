@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { OTHER_USER } from '../../../test/communityFactories';
 import { buildCheckin, buildReview } from '../../../test/factories';
-import { mockApi } from '../../../test/mockApi';
+import { mockApi, mockList } from '../../../test/mockApi';
 import { pressButton, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../../test/render';
 import { PostDetailScreen } from './PostDetailScreen';
 
 function renderPost(post) {
   mockApi.onGet(`/posts/${post.id}`).reply(200, post);
+  mockList(`/posts/${post.id}/comments`, []);
   return renderScreen(PostDetailScreen, { params: { postId: post.id } });
 }
 
@@ -54,4 +56,30 @@ it('says when the post is unavailable', async () => {
   await renderScreen(PostDetailScreen, { params: { postId: 'missing' } });
 
   expect(screen.getByText("This post was deleted or isn't shared with you.")).toBeOnTheScreen();
+});
+
+it('opens the profile of the author', async () => {
+  const { onNavigate } = await renderPost(buildReview({ author: OTHER_USER }));
+
+  await pressButton(/^Thiago/);
+
+  expect(onNavigate).toHaveBeenCalledWith('UserProfile', { userId: 'user-thiago' });
+});
+
+it('names the Rondas that a check-in is shared to', async () => {
+  const rondas = [{ id: 'ronda-1', name: 'Amargos del Sur' }];
+
+  await renderPost(buildCheckin({ audience: 'rondas', rondas }));
+
+  expect(screen.getByText('Amargos del Sur · now')).toBeOnTheScreen();
+});
+
+it('opens the list of who reacted', async () => {
+  mockList('/posts/review-1/reactions', [{ user: OTHER_USER, kind: 'love' }]);
+  const review = buildReview({ reactionCounts: { like: 2, love: 1, mate: 0 } });
+  const { onNavigate } = await renderPost(review);
+
+  await pressButton('Thiago and 2 others');
+
+  expect(onNavigate).toHaveBeenCalledWith('PostReactions', { postId: 'review-1' });
 });

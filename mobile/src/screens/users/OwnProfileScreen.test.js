@@ -67,3 +67,14 @@ it('lets a guest open Settings', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('Settings', undefined);
 });
+
+it.each([
+  ['128 followers', 'followers'],
+  ['94 following', 'following'],
+])('opens the list behind "%s"', async (label, direction) => {
+  const { onNavigate } = await renderScreen(OwnProfileScreen);
+
+  await pressButton(label);
+
+  expect(onNavigate).toHaveBeenCalledWith('FollowList', { userId: 'user-lucia', direction });
+});

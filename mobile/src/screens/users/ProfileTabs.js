@@ -54,7 +54,11 @@ export function HistoryTab({ profile, isOwn, header }) {
       emptyState={
         <EmptyState
           artwork="gourd"
-          title={t('profile.noCheckins')}
+          title={
+            isOwn || profile.isFollowed
+              ? t('profile.noCheckins')
+              : t('profile.followForCheckins', { name: profile.displayName })
+          }
           actions={isOwn ? [checkinAction] : []}
         />
       }

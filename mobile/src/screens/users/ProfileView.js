@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProfileHeader } from './ProfileHeader';
+import { FollowCounts } from './FollowCounts';
+import { ProfileHeader, ProfileHeaderSkeleton } from './ProfileHeader';
 import { HistoryTab, OverviewTab, ReviewsTab } from './ProfileTabs';
 import { useGetProfileQuery } from '../../api/users';
 import { Column, QueryView, ScrollContent, SegmentedControl, Skeleton } from '../../components/ui';
+import { FollowButton } from '../../components/users/FollowButton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 const TABS = { overview: OverviewTab, history: HistoryTab, reviews: ReviewsTab };
 
-function ProfileSkeleton() {
+function ProfileSkeleton({ hasHeader }) {
   return (
     <Column>
+      {hasHeader && <ProfileHeaderSkeleton />}
       <Skeleton height={44} />
       <Skeleton height={270} />
       <Skeleton height={90} />
@@ -32,7 +35,7 @@ export function ProfileView({ userId, action }) {
     return (
       <ScrollContent>
         {isOwn && <ProfileHeader profile={currentUser} action={action} />}
-        <QueryView query={profileQuery} skeleton={<ProfileSkeleton />} />
+        <QueryView query={profileQuery} skeleton={<ProfileSkeleton hasHeader={!isOwn} />} />
       </ScrollContent>
     );
   }
@@ -40,7 +43,10 @@ export function ProfileView({ userId, action }) {
   const Tab = TABS[tabName];
   const header = (
     <>
-      <ProfileHeader profile={profile} action={action} />
+      <ProfileHeader profile={profile} action={action}>
+        <FollowCounts profile={profile} />
+      </ProfileHeader>
+      <FollowButton user={profile} />
       <SegmentedControl
         label={t('tabs.profile')}
         options={Object.keys(TABS).map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}

@@ -1,0 +1,30 @@
+import { baseApi } from './baseApi';
+import { definePagedQuery } from './pagedQuery';
+
+// Refetching the post updates its comment count in every list.
+function invalidateComments(_data, error, { postId }) {
+  return error ? [] : ['Comments', 'Post'].map((type) => ({ type, id: postId }));
+}
+
+export const { useListCommentsInfiniteQuery, useCreateCommentMutation, useDeleteCommentMutation } =
+  baseApi.enhanceEndpoints({ addTagTypes: ['Comments'] }).injectEndpoints({
+    endpoints: (build) => ({
+      listComments: definePagedQuery(build, {
+        query: (postId) => ({ url: `/posts/${postId}/comments` }),
+        providesTags: (_data, _error, postId) => [{ type: 'Comments', id: postId }],
+      }),
+      createComment: build.mutation({
+        query: ({ postId, text }) => ({
+          method: 'POST',
+          url: `/posts/${postId}/comments`,
+          data: { text },
+        }),
+        invalidatesTags: invalidateComments,
+      }),
+      deleteComment: build.mutation({
+        /** @param {import('./schema').CommentResponse} comment */
+        query: (comment) => ({ method: 'DELETE', url: `/comments/${comment.id}` }),
+        invalidatesTags: invalidateComments,
+      }),
+    }),
+  });
