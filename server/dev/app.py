@@ -11,6 +11,7 @@ from dev.email_sender import ConsoleEmailSender
 from dev.push import RecordingPushSender
 from mateada.app import create_app
 from mateada.core.config import Settings
+from mateada.geocoding.gazetteer_geocoder import GazetteerGeocoder
 from mateada.services import Services
 
 
@@ -25,6 +26,7 @@ def create_dev_settings(database_url: str) -> Settings:
 def create_dev_app(settings: Settings | None = None) -> FastAPI:
     services = Services(
         clock=AdjustableClock(),
+        geocoder=GazetteerGeocoder(),
         email_sender=ConsoleEmailSender(),
         push_sender=RecordingPushSender(),
     )

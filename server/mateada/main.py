@@ -4,11 +4,15 @@ from mateada.app import create_app
 from mateada.core.clock import SystemClock
 from mateada.core.config import Settings
 from mateada.core.smtp import create_email_sender
+from mateada.geocoding.gazetteer_geocoder import GazetteerGeocoder
 from mateada.services import Services
 
 settings = Settings()
 push_sender = settings.push_sender() if settings.push_sender else None
 services = Services(
-    clock=SystemClock(), email_sender=create_email_sender(settings), push_sender=push_sender
+    clock=SystemClock(),
+    geocoder=GazetteerGeocoder(),
+    email_sender=create_email_sender(settings),
+    push_sender=push_sender,
 )
 app = create_app(settings, services)

@@ -12,8 +12,11 @@ from mateada.notifications.router import router as notifications_router
 from mateada.posts.router import router as posts_router
 from mateada.reactions.router import router as reactions_router
 from mateada.realtime.router import router as realtime_router
+from mateada.reports.router import router as reports_router
 from mateada.reviews.router import router as reviews_router
 from mateada.rondas.router import router as rondas_router
+from mateada.stores.router import router as stores_router
+from mateada.stores.search_router import router as store_search_router
 from mateada.stories.router import router as stories_router
 from mateada.users.router import router as users_router
 
@@ -27,6 +30,10 @@ ROUTERS = [
     follows_router,
     blocks_router,
     posts_router,
+    # First, because /stores/{store_id} would match /stores/nearest.
+    store_search_router,
+    stores_router,
+    reports_router,
     rondas_router,
     reviews_router,
     checkins_router,

@@ -4,11 +4,13 @@ from dataclasses import dataclass
 
 from mateada.core.clock import Clock
 from mateada.core.email import EmailSender
+from mateada.geocoding.geocoder import Geocoder
 from mateada.notifications.push import PushSender
 
 
 @dataclass(frozen=True)
 class Services:
     clock: Clock
+    geocoder: Geocoder
     email_sender: EmailSender | None = None
     push_sender: PushSender | None = None

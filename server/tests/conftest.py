@@ -13,6 +13,7 @@ from mateada.app import create_app, lifespan
 from mateada.core.database import Base
 from mateada.services import Services
 from tests.factories import Factory
+from tests.geocoding.fake_geocoder import FakeGeocoder
 
 NOW = datetime(2027, 3, 10, 15, 0, tzinfo=UTC)
 
@@ -31,7 +32,9 @@ def settings(worker_id, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def services():
-    return Services(clock=AdjustableClock(NOW), email_sender=ConsoleEmailSender())
+    return Services(
+        clock=AdjustableClock(NOW), geocoder=FakeGeocoder(), email_sender=ConsoleEmailSender()
+    )
 
 
 @pytest.fixture(scope="session")

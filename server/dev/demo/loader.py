@@ -7,6 +7,7 @@ from dev.demo.community import create_demo_community
 from dev.demo.context import DemoContext
 from dev.demo.photos import create_demo_photos
 from dev.demo.posts import create_demo_posts
+from dev.demo.stores import create_demo_stores
 from dev.demo.stories import replace_demo_stories
 from dev.demo.users import DEMO_USERS, create_demo_users
 from mateada.core.clock import SystemClock
@@ -20,6 +21,7 @@ async def load_demo_data(db_session: AsyncSession, *, settings: Settings) -> boo
     if not await db_session.scalar(select(User.id).limit(1)):
         await create_demo_users(context)
         await create_demo_posts(context)
+        await create_demo_stores(context)
         await create_demo_photos(context)
         await create_demo_community(context)
     await replace_demo_stories(context)
