@@ -5,6 +5,7 @@ import { mediaRoutes } from '../screens/media/routes';
 import { postRoutes } from '../screens/posts/routes';
 import { reviewRoutes } from '../screens/reviews/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { userRoutes } from '../screens/users/routes';
 
 /**
  * The screens of the root stack, above the tabs.
@@ -20,4 +21,5 @@ export const STACK_ROUTES = [
   ...postRoutes,
   ...reviewRoutes,
   ...settingsRoutes,
+  ...userRoutes,
 ];

@@ -3,6 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { authSlice } from './authSlice';
 import { draftsSlice } from './draftsSlice';
 import { earnedBadgesSlice } from './earnedBadgesSlice';
+import { optimisticValuesSlice } from './optimisticValuesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { baseApi } from '../api/baseApi';
 
@@ -11,6 +12,7 @@ const combinedReducer = combineSlices(
   authSlice,
   preferencesSlice,
   draftsSlice,
+  optimisticValuesSlice,
   earnedBadgesSlice,
 );
 

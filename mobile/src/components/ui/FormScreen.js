@@ -11,7 +11,7 @@ import { ScreenHeader } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
 import { useLocale } from '../../i18n/LocaleProvider';
 
-function useDiscardConfirmation(hasUnsavedInput) {
+export function useDiscardConfirmation(hasUnsavedInput) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useActionSheet();

@@ -26,6 +26,7 @@ export function TextField({
   footer,
   isFilled = false,
   onBlur,
+  style,
   ...inputProps
 }) {
   const styles = useStyles();
@@ -63,7 +64,7 @@ export function TextField({
             maxFontSizeMultiplier={2}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}
-            style={[styles.input, inputProps.multiline && styles.multilineInput]}
+            style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
             {...inputProps}
           />
           {trailing}

@@ -10,16 +10,23 @@ import {
 } from '../../components/checkins/FloatingCheckinButton';
 import { PostList } from '../../components/posts/PostList';
 import { EmptyState, Screen, ScrollContent, TabHeader } from '../../components/ui';
+import { SuggestedUsers } from '../../components/users/SuggestedUsers';
+import { UserSearchButton } from '../../components/users/UserSearchButton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 function EmptyFeed() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState
-      title={t('feed.empty')}
-      actions={[{ label: t('brands.browse'), onPress: () => navigation.navigate('Brands') }]}
-    />
+    <>
+      <EmptyState
+        title={t('feed.empty')}
+        actions={[{ label: t('brands.browse'), onPress: () => navigation.navigate('Brands') }]}
+      />
+      <SuggestedUsers
+        action={{ label: t('common.search'), onPress: () => navigation.navigate('UserSearch') }}
+      />
+    </>
   );
 }
 
@@ -42,7 +49,9 @@ export function FeedScreen() {
   const user = useCurrentUser();
   return (
     <Screen>
-      <TabHeader title={t('common.appName')} color="primary" leading={<GourdLogo height={36} />} />
+      <TabHeader title={t('common.appName')} color="primary" leading={<GourdLogo height={36} />}>
+        <UserSearchButton />
+      </TabHeader>
       {user ? (
         <Feed />
       ) : (

@@ -34,6 +34,12 @@ export function SettingsScreen({ navigation }) {
               subtitle={user.email}
               onPress={() => navigation.navigate('EditProfile')}
             />
+            <ListRow
+              hasChevron
+              icon="ban-outline"
+              title={t('blocks.title')}
+              onPress={() => navigation.navigate('BlockedUsers')}
+            />
           </ListGroup>
         )}
         <SectionHeader title={t('settings.preferences')} />
