@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, exists
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, exists, select
 from sqlalchemy.orm import aliased
 
 from mateada.comments.models import Comment
@@ -29,15 +29,16 @@ def has_muted(
 
 def was_shared_after_joining(viewer_id: UserId) -> ColumnElement[bool]:
     return (
-        exists()
+        select(share.post_id)
+        .join(member, member.ronda_id == share.ronda_id)
         .where(
             share.post_id == Notification.post_id,
-            member.ronda_id == share.ronda_id,
             member.user_id == viewer_id,
             member.joined_at <= share.created_at,
             can_read_ronda_content(share.ronda_id, share.created_at, viewer_id),
         )
         .correlate_except(share, member)
+        .exists()
     )
 
 

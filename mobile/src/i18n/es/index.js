@@ -7,6 +7,7 @@ import comments from './comments.json';
 import common from './common.json';
 import follows from './follows.json';
 import media from './media.json';
+import notifications from './notifications.json';
 import posts from './posts.json';
 import reactions from './reactions.json';
 import reviews from './reviews.json';
@@ -24,6 +25,7 @@ export default [
   common,
   follows,
   media,
+  notifications,
   posts,
   reactions,
   reviews,

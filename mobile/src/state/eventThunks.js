@@ -1,0 +1,26 @@
+import { feedChanged } from './feedRevisionSlice';
+import { baseApi } from '../api/baseApi';
+import { refetchPostCounts } from '../api/postCounts';
+
+const { invalidateTags } = baseApi.util;
+
+/** Recovers what happened while no socket was open. */
+export function refetchLiveData() {
+  return (dispatch) => {
+    dispatch(invalidateTags(['Notifications', 'Post', 'Reactions', 'Comments']));
+    dispatch(feedChanged());
+  };
+}
+
+const ACTIONS_BY_EVENT_TYPE = {
+  connected: () => [refetchLiveData()],
+  'feed.item': () => [feedChanged()],
+  'reactions.changed': (id) => [invalidateTags([{ type: 'Reactions', id }]), refetchPostCounts(id)],
+  'comments.changed': (id) => [invalidateTags([{ type: 'Comments', id }]), refetchPostCounts(id)],
+  'notification.created': () => [invalidateTags(['Notifications'])],
+};
+
+/** Ignores the event types of a newer server. @param {{type: string, id?: string}} event */
+export function handleServerEvent({ type, id }) {
+  return (dispatch) => ACTIONS_BY_EVENT_TYPE[type]?.(id).forEach((action) => dispatch(action));
+}
