@@ -8,7 +8,8 @@ import { createTranslator } from '../../mobile/src/i18n/translations';
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 // Chromium logs every refused request, and a browser has no native animation driver.
-const BROWSER_ONLY_MESSAGE = /Failed to load resource|`useNativeDriver` is not supported/;
+const BROWSER_ONLY_MESSAGE =
+  /Failed to load resource|WebSocket connection to|`useNativeDriver` is not supported/;
 
 async function findAccessibilityViolations(page) {
   const hasDialog = (await page.getByRole('dialog').count()) > 0;

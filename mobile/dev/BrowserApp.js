@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { App } from '../App';
 import { buildApiUrl } from './apiUrl';
 import { createBrowserServices } from './services/browserServices';
+import './preview.css';
 
 const MAX_PHONE_WIDTH = 500;
 

@@ -1,11 +1,13 @@
 import { createFakeConnection } from './fakeConnection';
 import { createFakeMediaServices } from './fakeMediaServices';
+import { createFakeRealtimeServices } from './fakeRealtimeServices';
 
 export function createFakeServices() {
   return {
     apiUrl: 'https://api.example.com',
     connection: createFakeConnection(),
     ...createFakeMediaServices(),
+    ...createFakeRealtimeServices(),
     sharing: { shareText: jest.fn(async () => {}) },
     tokenStorage: {
       readToken: jest.fn(async () => null),

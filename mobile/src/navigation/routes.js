@@ -2,6 +2,7 @@ import { authRoutes } from '../screens/auth/routes';
 import { catalogRoutes } from '../screens/catalog/routes';
 import { checkinRoutes } from '../screens/checkins/routes';
 import { mediaRoutes } from '../screens/media/routes';
+import { notificationRoutes } from '../screens/notifications/routes';
 import { postRoutes } from '../screens/posts/routes';
 import { reviewRoutes } from '../screens/reviews/routes';
 import { settingsRoutes } from '../screens/settings/routes';
@@ -18,6 +19,7 @@ export const STACK_ROUTES = [
   ...catalogRoutes,
   ...checkinRoutes,
   ...mediaRoutes,
+  ...notificationRoutes,
   ...postRoutes,
   ...reviewRoutes,
   ...settingsRoutes,

@@ -3,7 +3,9 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useBadgeCelebration } from '../components/badges/useBadgeCelebration';
+import { usePushNotifications } from '../components/notifications/usePushNotifications';
 import { useAccountSync } from '../hooks/useAccountSync';
+import { useServerEvents } from '../hooks/useServerEvents';
 import { selectHasSessionExpired } from '../state/authSlice';
 
 function useExpiredSessionRedirect() {
@@ -19,4 +21,6 @@ export function useSessionEffects() {
   useExpiredSessionRedirect();
   useAccountSync();
   useBadgeCelebration();
+  useServerEvents();
+  usePushNotifications();
 }

@@ -1,6 +1,8 @@
 import { createConnection } from './connection';
 import { localFiles } from './localFiles';
 import { mediaPicker } from './mediaPicker';
+import { openSocket } from './openSocket';
+import { push } from './push';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 import { VideoPlayer } from './VideoPlayer';
@@ -11,6 +13,8 @@ export function createDeviceServices(apiUrl) {
     connection: createConnection(apiUrl),
     localFiles,
     mediaPicker,
+    openSocket,
+    push,
     sharing,
     tokenStorage,
     VideoPlayer,

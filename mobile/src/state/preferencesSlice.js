@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 /** Settings of the phone, which outlive a sign-out. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { appearance: 'system', language: 'system' },
+  initialState: { appearance: 'system', language: 'system', hasSeenPushPrompt: false },
   reducers: {
     preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
   },

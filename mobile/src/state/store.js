@@ -4,7 +4,9 @@ import { authSlice } from './authSlice';
 import { draftsSlice } from './draftsSlice';
 import { earnedBadgesSlice } from './earnedBadgesSlice';
 import { optimisticValuesSlice } from './optimisticValuesSlice';
+import { feedRevisionSlice } from './feedRevisionSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { pushPromptSlice } from './pushPromptSlice';
 import { baseApi } from '../api/baseApi';
 
 const combinedReducer = combineSlices(
@@ -14,6 +16,8 @@ const combinedReducer = combineSlices(
   draftsSlice,
   optimisticValuesSlice,
   earnedBadgesSlice,
+  feedRevisionSlice,
+  pushPromptSlice,
 );
 
 /** Every slice besides `auth` and `preferences` belongs to one account, and is reset with it. */

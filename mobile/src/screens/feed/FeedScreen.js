@@ -8,7 +8,8 @@ import {
   CHECKIN_BUTTON_CLEARANCE,
   FloatingCheckinButton,
 } from '../../components/checkins/FloatingCheckinButton';
-import { PostList } from '../../components/posts/PostList';
+import { NotificationsButton } from '../../components/notifications/NotificationsButton';
+import { LivePostList } from '../../components/posts/LivePostList';
 import { EmptyState, Screen, ScrollContent, TabHeader } from '../../components/ui';
 import { SuggestedUsers } from '../../components/users/SuggestedUsers';
 import { UserSearchButton } from '../../components/users/UserSearchButton';
@@ -34,7 +35,8 @@ function Feed() {
   const feedQuery = useListFeedInfiniteQuery();
   return (
     <>
-      <PostList
+      <LivePostList
+        url="/feed"
         query={feedQuery}
         emptyState={<EmptyFeed />}
         bottomClearance={CHECKIN_BUTTON_CLEARANCE}
@@ -51,6 +53,7 @@ export function FeedScreen() {
     <Screen>
       <TabHeader title={t('common.appName')} color="primary" leading={<GourdLogo height={36} />}>
         <UserSearchButton />
+        {user && <NotificationsButton />}
       </TabHeader>
       {user ? (
         <Feed />

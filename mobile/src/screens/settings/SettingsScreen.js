@@ -44,6 +44,14 @@ export function SettingsScreen({ navigation }) {
         )}
         <SectionHeader title={t('settings.preferences')} />
         <ListGroup>
+          {user && (
+            <ListRow
+              hasChevron
+              icon="notifications-outline"
+              title={t('notifications.title')}
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+          )}
           <PreferenceRow
             name="appearance"
             icon="contrast-outline"
