@@ -13,6 +13,7 @@ import reactions from './reactions.json';
 import reviews from './reviews.json';
 import rondas from './rondas.json';
 import settings from './settings.json';
+import stories from './stories.json';
 import users from './users.json';
 
 export default [
@@ -31,5 +32,6 @@ export default [
   reviews,
   rondas,
   settings,
+  stories,
   users,
 ];

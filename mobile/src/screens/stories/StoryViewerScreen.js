@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StoryPlayer } from './StoryPlayer';
+import { GuestState } from '../../components/auth/GuestState';
+import { useStoryGroups } from '../../components/stories/useStoryGroups';
+import {
+  EmptyState,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Skeleton,
+} from '../../components/ui';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { radii } from '../../theme';
+
+/** Plays the stories row of Feed, or of `rondaId`, starting at `storyId`. */
+export function StoryViewerScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { storyId, rondaId } = route.params;
+  const user = useCurrentUser();
+  // Refetching on mount updates the author's view counts.
+  const { query, groups } = useStoryGroups(rondaId, { refetchOnMountOrArgChange: true });
+
+  // Once started, playback continues after the first story is deleted or expires.
+  const [hasStarted, setHasStarted] = useState(false);
+  const hasStory = groups.some(({ stories }) => stories.some(({ id }) => id === storyId));
+  if (hasStory && !hasStarted) setHasStarted(true);
+  if (hasStarted) return <StoryPlayer groups={groups} initialStoryId={storyId} />;
+
+  return (
+    <Screen>
+      <ScreenHeader hasCloseButton />
+      <ScrollContent>
+        {user ? (
+          <QueryView query={query} skeleton={<Skeleton height={480} radius={radii.card} />}>
+            {() => (
+              <EmptyState
+                artwork="gourd"
+                title={t('stories.unavailable')}
+                message={t('errors.story_not_found')}
+                actions={[{ label: t('common.back'), onPress: navigation.goBack }]}
+              />
+            )}
+          </QueryView>
+        ) : (
+          <GuestState
+            artwork="circle"
+            title={t('stories.guestTitle')}
+            message={t('stories.guestMessage')}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
