@@ -6,6 +6,7 @@ import { notificationRoutes } from '../screens/notifications/routes';
 import { postRoutes } from '../screens/posts/routes';
 import { reviewRoutes } from '../screens/reviews/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { storyRoutes } from '../screens/stories/routes';
 import { userRoutes } from '../screens/users/routes';
 
 /**
@@ -23,5 +24,6 @@ export const STACK_ROUTES = [
   ...postRoutes,
   ...reviewRoutes,
   ...settingsRoutes,
+  ...storyRoutes,
   ...userRoutes,
 ];

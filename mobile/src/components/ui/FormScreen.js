@@ -30,6 +30,7 @@ export function useDiscardConfirmation(hasUnsavedInput) {
  * @param {object} props
  * @param {ReturnType<import('../../hooks/useApiForm').useApiForm>} props.form
  * @param {boolean} [props.closesOnSave] False for a form that leads on to another screen.
+ * @param {React.ReactNode} [props.footer] Stays in view above the submit button.
  */
 export function FormScreen({
   title,
@@ -38,6 +39,7 @@ export function FormScreen({
   submitVariant,
   confirmsDiscard = true,
   closesOnSave = true,
+  footer,
   children,
 }) {
   const { t } = useTranslation();
@@ -56,6 +58,7 @@ export function FormScreen({
       <ScreenHeader title={title} hasCloseButton />
       <ScrollContent>{children}</ScrollContent>
       <ScreenFooter>
+        {footer}
         {submitError && <Notice tone="error" message={formatError(submitError)} />}
         {/* The field at fault can be scrolled out of view. */}
         {hasFieldErrors && (

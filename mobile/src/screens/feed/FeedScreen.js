@@ -10,10 +10,12 @@ import {
 } from '../../components/checkins/FloatingCheckinButton';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
 import { LivePostList } from '../../components/posts/LivePostList';
+import { StoryList } from '../../components/stories/StoryList';
 import { EmptyState, Screen, ScrollContent, TabHeader } from '../../components/ui';
 import { SuggestedUsers } from '../../components/users/SuggestedUsers';
 import { UserSearchButton } from '../../components/users/UserSearchButton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useRefresh } from '../../hooks/useRefresh';
 
 function EmptyFeed() {
   const { t } = useTranslation();
@@ -33,11 +35,14 @@ function EmptyFeed() {
 
 function Feed() {
   const feedQuery = useListFeedInfiniteQuery();
+  const refreshFeed = useRefresh(['PostList', 'StoryList']);
   return (
     <>
       <LivePostList
         url="/feed"
         query={feedQuery}
+        header={<StoryList />}
+        onRefresh={refreshFeed}
         emptyState={<EmptyFeed />}
         bottomClearance={CHECKIN_BUTTON_CLEARANCE}
       />
