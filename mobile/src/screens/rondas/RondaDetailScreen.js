@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { RondaFeed } from './RondaFeed';
+import { RondaOverview } from './RondaOverview';
+import { RondaSkeleton } from './RondaSkeleton';
+import { useJoinPublicRonda } from './useJoinPublicRonda';
+import { useRondaActions } from './useRondaActions';
+import { useGetRondaQuery } from '../../api/rondas';
+import { ContentMenuButton } from '../../components/content/ContentMenuButton';
+import {
+  Button,
+  Card,
+  EmptyState,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from '../../components/ui';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+
+function HeaderActions({ ronda }) {
+  const { t } = useTranslation();
+  const { menuActions, requestLeave } = useRondaActions(ronda);
+  return (
+    <>
+      {ronda.role && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('rondas.leave.action')}
+          onPress={requestLeave}
+        />
+      )}
+      <ContentMenuButton variant="filled" title={ronda.name} actions={menuActions} />
+    </>
+  );
+}
+
+function NonMemberView({ ronda }) {
+  const { t } = useTranslation();
+  const { joinRonda, isJoining } = useJoinPublicRonda(ronda);
+  return (
+    <>
+      <RondaOverview ronda={ronda} />
+      <Button label={t('rondas.joinRonda')} isLoading={isJoining} onPress={joinRonda} />
+      <Card>
+        <EmptyState
+          isCompact
+          title={t('rondas.membersOnlyTitle')}
+          message={t('rondas.membersOnlyMessage')}
+        />
+      </Card>
+    </>
+  );
+}
+
+export function RondaDetailScreen({ route }) {
+  const user = useCurrentUser();
+  const rondaQuery = useGetRondaQuery(route.params.rondaId, { refetchOnMountOrArgChange: true });
+  // The cached role outlives an expired session, a removal and the Ronda itself.
+  const ronda = user && rondaQuery.error?.status !== 404 ? rondaQuery.currentData : undefined;
+
+  return (
+    <Screen>
+      <ScreenHeader>{ronda && <HeaderActions ronda={ronda} />}</ScreenHeader>
+      {ronda?.role ? (
+        <RondaFeed ronda={ronda} />
+      ) : (
+        <ScrollContent onRefresh={rondaQuery.refetch}>
+          <QueryView query={rondaQuery} skeleton={<RondaSkeleton />}>
+            {(loadedRonda) => <NonMemberView ronda={loadedRonda} />}
+          </QueryView>
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
