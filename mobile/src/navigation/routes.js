@@ -5,6 +5,7 @@ import { mediaRoutes } from '../screens/media/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { postRoutes } from '../screens/posts/routes';
 import { reviewRoutes } from '../screens/reviews/routes';
+import { rondaRoutes } from '../screens/rondas/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { storyRoutes } from '../screens/stories/routes';
 import { userRoutes } from '../screens/users/routes';
@@ -23,6 +24,7 @@ export const STACK_ROUTES = [
   ...notificationRoutes,
   ...postRoutes,
   ...reviewRoutes,
+  ...rondaRoutes,
   ...settingsRoutes,
   ...storyRoutes,
   ...userRoutes,

@@ -24,7 +24,10 @@ function EmptyFeed() {
     <>
       <EmptyState
         title={t('feed.empty')}
-        actions={[{ label: t('brands.browse'), onPress: () => navigation.navigate('Brands') }]}
+        actions={[
+          { label: t('brands.browse'), onPress: () => navigation.navigate('Brands') },
+          { label: t('rondas.find'), onPress: () => navigation.navigate('Rondas') },
+        ]}
       />
       <SuggestedUsers
         action={{ label: t('common.search'), onPress: () => navigation.navigate('UserSearch') }}
