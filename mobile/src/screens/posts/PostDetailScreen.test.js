@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { PostDetailScreen } from './PostDetailScreen';
 import { OTHER_USER } from '../../../test/communityFactories';
 import { buildCheckin, buildReview } from '../../../test/factories';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { pressButton, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../../test/render';
-import { PostDetailScreen } from './PostDetailScreen';
 
 function renderPost(post) {
   mockApi.onGet(`/posts/${post.id}`).reply(200, post);

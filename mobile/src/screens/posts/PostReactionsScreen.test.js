@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { PostReactionsScreen } from './PostReactionsScreen';
 import { OTHER_USER } from '../../../test/communityFactories';
 import { mockList } from '../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../test/render';
-import { PostReactionsScreen } from './PostReactionsScreen';
 
 function renderReactions(reactions) {
   mockList('/posts/review-1/reactions', reactions);

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { PostDetailScreen } from './PostDetailScreen';
 import { buildComment, OTHER_USER } from '../../../test/communityFactories';
 import { buildReview, buildUserSummary } from '../../../test/factories';
 import { getRequestBodies, getRequests, mockApi, mockList } from '../../../test/mockApi';
 import { advanceTime, fillField, pressButton, renderScreen } from '../../../test/render';
-import { PostDetailScreen } from './PostDetailScreen';
 
 const COMMENTS_URL = '/posts/review-1/comments';
 

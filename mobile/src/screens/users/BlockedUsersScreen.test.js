@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { BlockedUsersScreen } from './BlockedUsersScreen';
 import { OTHER_USER } from '../../../test/communityFactories';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../test/render';
-import { BlockedUsersScreen } from './BlockedUsersScreen';
 
 async function unblockUser() {
   mockList('/blocks', [OTHER_USER]);

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { FollowListScreen } from './FollowListScreen';
 import { buildUserListing } from '../../../test/communityFactories';
 import { buildProfile } from '../../../test/factories';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { pressButton, pressControl, renderScreen } from '../../../test/render';
-import { FollowListScreen } from './FollowListScreen';
 
 function renderList(direction, options) {
   return renderScreen(FollowListScreen, {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { OwnProfileScreen } from './OwnProfileScreen';
 import { buildBadge, buildCheckin, buildProfile, buildReview } from '../../../test/factories';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { pressButton, pressControl, renderScreen } from '../../../test/render';
-import { OwnProfileScreen } from './OwnProfileScreen';
 
 beforeEach(() => {
   mockApi.onGet('/users/user-lucia').reply(200, buildProfile());

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { UserProfileScreen } from './UserProfileScreen';
 import { OTHER_USER } from '../../../test/communityFactories';
 import { buildAccount, buildProfile } from '../../../test/factories';
 import { getRequestBodies, mockApi, mockList } from '../../../test/mockApi';
@@ -9,7 +10,6 @@ import {
   PREVIOUS_SCREEN_TEXT,
   renderScreen,
 } from '../../../test/render';
-import { UserProfileScreen } from './UserProfileScreen';
 
 function mockProfile(overrides) {
   mockApi.onGet('/users/user-thiago').reply(200, buildProfile({ ...OTHER_USER, ...overrides }));

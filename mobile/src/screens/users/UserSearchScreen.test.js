@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { UserSearchScreen } from './UserSearchScreen';
 import { buildUserListing } from '../../../test/communityFactories';
 import { getRequests, mockApi, mockList } from '../../../test/mockApi';
 import { fillField, pressButton, renderScreen } from '../../../test/render';
-import { UserSearchScreen } from './UserSearchScreen';
 
 beforeEach(() => {
   mockList('/me/suggested-users', [buildUserListing()]);
