@@ -7,6 +7,7 @@ from sqlalchemy import select
 from dev.demo.context import DemoContext
 from dev.demo.users import DEMO_USERS
 from mateada.media.models import Media
+from mateada.media.storage import delete_user_files
 from mateada.media.uploads import store_media
 from mateada.posts.models import Post, PostType
 from mateada.users.models import User
@@ -30,6 +31,9 @@ async def store_demo_photo(context: DemoContext, *, scene: str, owner_id: UUID) 
 
 async def create_demo_photos(context: DemoContext) -> None:
     """Adds a photo to the latest posts of the first users, and gives a few users an avatar."""
+    # Dropping the previous demo database left its files behind.
+    for demo_user in DEMO_USERS:
+        await delete_user_files(context.settings, user_id=demo_user.id)
     scenes = cycle(SCENES)
     for post_type, authors in PHOTO_AUTHORS.items():
         for author in authors:

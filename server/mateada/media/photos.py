@@ -4,7 +4,7 @@ from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from mateada.media.models import MediaSize
 from mateada.media.validation import CorruptFileError, ResolutionError, validate_resolution
@@ -33,7 +33,8 @@ def decode_photo(source_path: Path) -> Image.Image:
         # Lets the JPEG decoder skip the detail that resizing discards.
         scale = min(max_width / source.width, MAX_HEIGHT / source.height)
         source.draft(None, (int(source.width * scale) + 1, int(source.height * scale) + 1))
-        image = convert_to_rgb(ImageOps.exif_transpose(source))
+        apply_orientation(source)
+        image = convert_to_rgb(source)
     image.thumbnail((max_width, MAX_HEIGHT))
     if profile := source.info.get("icc_profile"):
         # An invalid or non-RGB profile is ignored, and the pixels are read as sRGB.
@@ -41,6 +42,14 @@ def decode_photo(source_path: Path) -> Image.Image:
             srgb_profile = ImageCms.createProfile("sRGB")
             ImageCms.profileToProfile(image, BytesIO(profile), srgb_profile, inPlace=True)
     return image
+
+
+def apply_orientation(image: Image.Image) -> None:
+    # `exif_transpose` serializes the other tags again, and raises on one with a wrong type.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -25,10 +25,17 @@ def build_photo(size=(64, 48), image_format="JPEG", **options):
 
 
 def build_video(
-    seconds=1, *, container_format="mp4", codec="h264", rotation=0, metadata=None, has_audio=False
+    seconds=1,
+    *,
+    container_format="mp4",
+    codec="h264",
+    rotation=0,
+    metadata=None,
+    has_audio=False,
+    options=None,
 ):
     buffer = BytesIO()
-    with av.open(buffer, "w", container_format) as output:
+    with av.open(buffer, "w", container_format, options) as output:
         output.metadata.update(metadata or {})
         stream = output.add_stream(codec, FRAME_RATE, width=64, height=48)
         stream.set_display_rotation(rotation)

@@ -30,14 +30,27 @@ async def test_photo_is_only_scaled_down(
     assert decode_image(response).size == expected_dimensions
 
 
-async def test_photo_is_rotated_by_exif_orientation(client, user):
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+async def test_photo_is_rotated_by_exif_orientation(client, user, image_format):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
+    photo = build_photo((64, 48), image_format, exif=exif)
 
-    image = decode_image(await convert_media(client, user, build_photo((64, 48), exif=exif)))
+    image = decode_image(await convert_media(client, user, photo))
 
     assert image.size == (48, 64)
     assert image.getpixel((40, 8)) == pytest.approx((255, 0, 0), abs=8)
+
+
+async def test_mistyped_exif_tag_does_not_prevent_rotation(client, user):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    # Renames the text tag Make to XResolution, which must be a number.
+    mistyped_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    response = await convert_media(client, user, build_photo((64, 48), exif=mistyped_exif))
+
+    assert decode_image(response).size == (48, 64)
 
 
 @pytest.mark.parametrize("size", ["full", "thumbnail"])

@@ -36,6 +36,14 @@ async def test_video_above_duration_tolerance_returns_422(client, user):
     assert (response.status_code, response.json()["code"]) == (422, "video_too_long")
 
 
+async def test_duration_is_measured_when_header_has_none(client, user):
+    video = build_video(31, container_format="webm", codec="vp8", options={"live": "1"})
+
+    response = await post_media(client, user, video)
+
+    assert (response.status_code, response.json()["code"]) == (422, "video_too_long")
+
+
 async def test_video_has_no_metadata(client, user):
     source = build_video(metadata={"location": "+41.3870+002.1700/", "title": "At home"})
 

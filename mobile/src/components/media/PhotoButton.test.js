@@ -196,7 +196,7 @@ describe('submitting', () => {
 
     act(() => onProgress({ bytesSent: 40, totalBytes: 100 }));
 
-    expect(screen.getByRole('progressbar', { name: 'Uploading photo' })).toHaveTextContent('40%');
+    expect(screen.getByRole('progressbar', { name: 'Sending photo' })).toHaveTextContent('40%');
   });
 
   it('posts nothing when the upload is cancelled', async () => {

@@ -57,5 +57,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceVariant,
   },
-  previewFrame: { aspectRatio: 3 / 2 },
+  previewFrame: { aspectRatio: 4 / 3 },
 }));
