@@ -1,5 +1,7 @@
-import { baseApi } from '../api/baseApi';
+import { Image } from 'expo-image';
+
 import { signedIn, signedOut } from './authSlice';
+import { baseApi } from '../api/baseApi';
 
 // Both reset the response cache, because responses depend on the viewer.
 
@@ -17,5 +19,7 @@ export function endSession() {
     dispatch(signedOut());
     dispatch(baseApi.util.resetApiState());
     await tokenStorage.deleteToken();
+    // The cache holds photos that only this account may see.
+    await Image.clearDiskCache();
   };
 }
