@@ -4,6 +4,7 @@ import pytest
 
 from tests.factories import get_item_values
 from tests.rondas.factories import create_ronda, share_checkin
+from tests.stories.factories import create_ronda_story, post_view
 
 
 async def test_feed_lists_checkin_shared_to_two_rondas_once(
@@ -91,3 +92,12 @@ async def test_visit_resets_new_checkin_count(
 
     response = await client.get("/me/rondas", headers=member.headers)
     assert get_item_values(response, "newCheckinCount") == [0]
+
+
+async def test_new_story_count_omits_viewed_stories(client, factory, owner, member, ronda):
+    await create_ronda_story(factory, owner, ronda)
+    await post_view(client, member, await create_ronda_story(factory, owner, ronda))
+
+    response = await client.get("/me/rondas", headers=member.headers)
+
+    assert get_item_values(response, "newStoryCount") == [1]
