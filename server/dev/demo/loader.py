@@ -7,6 +7,7 @@ from dev.demo.community import create_demo_community
 from dev.demo.context import DemoContext
 from dev.demo.photos import create_demo_photos
 from dev.demo.posts import create_demo_posts
+from dev.demo.rondas import create_demo_rondas
 from dev.demo.stores import create_demo_stores
 from dev.demo.stories import replace_demo_stories
 from dev.demo.users import DEMO_USERS, create_demo_users
@@ -24,5 +25,6 @@ async def load_demo_data(db_session: AsyncSession, *, settings: Settings) -> boo
         await create_demo_stores(context)
         await create_demo_photos(context)
         await create_demo_community(context)
+        await create_demo_rondas(context)
     await replace_demo_stories(context)
     return await db_session.get(User, DEMO_USERS[0].id) is not None
