@@ -38,3 +38,15 @@ test('A check-in photo is resized, survives a failed upload and opens full scree
 
   await expect(app.getByRole('img', 'Photo')).toHaveJSProperty('naturalWidth', 1600);
 });
+
+test('A double tap zooms a full-screen photo', async ({ api, app, page }) => {
+  await app.openPath('/feed', await api.logInDemoUser());
+  await app.pressButton(/Photo by/);
+  await app.pressButton('View photo');
+  const photo = app.getByRole('img', 'Photo');
+  await photo.waitFor();
+
+  await page.mouse.dblclick(195, 400, { delay: 30 });
+
+  await expect.poll(async () => (await photo.boundingBox()).width).toBe(975);
+});
