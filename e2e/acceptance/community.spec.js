@@ -1,3 +1,4 @@
+import { DEMO_PASSWORD } from '../support/ApiClient';
 import { expect, test } from '../support/fixtures';
 
 async function createReview(api, author) {
@@ -28,6 +29,19 @@ test('11. Reactions', async ({ api, app, page }) => {
   await expect(app.getByRole('checkbox', 'Love, 1')).not.toBeChecked();
   await page.reload();
   await expect(app.getByRole('checkbox', 'Love, 1')).not.toBeChecked();
+});
+
+test("a guest's reaction resumes after sign-in", async ({ api, app }) => {
+  const review = await createReview(api, await api.createUser());
+  await app.openPath(`/posts/${review.id}`);
+
+  await app.getByRole('checkbox', 'Like, 0').click();
+  await app.fillField('Email', 'lukas@example.com');
+  await app.fillField('Password', DEMO_PASSWORD);
+  await app.pressButton('Sign in');
+
+  await expect(app.getByText('Lukas Brandt reacted')).toBeVisible();
+  await expect(app.getByRole('checkbox', 'Like, 1')).toBeChecked();
 });
 
 test('following fills the feed, and blocking empties it', async ({ api, app }) => {

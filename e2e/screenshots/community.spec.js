@@ -54,8 +54,14 @@ test('Comments and reactions', async ({ api, app, captureScreen, t }) => {
   await captureScreen('people-comment-draft');
   await app.pressButton(t('comments.send'));
   await expect(app.getByRole('textbox', t('comments.add'))).toHaveValue('');
-  await expect(app.getByText(text).last()).toBeInViewport();
+  await expect(app.getByText(text)).toBeInViewport();
   await captureScreen('people-comment-posted');
+  await app.getByRole('button', t('common.moreOptions')).last().click();
+  await app.pressButton(t('common.delete'));
+  await captureScreen('people-comment-delete');
+  await app.pressButton(t('common.delete'));
+  await expect(app.getByText(text)).toBeHidden();
+  await expect(app.getByText(t('comments.deleted'))).toBeHidden();
 
   await app.getByRole('article').getByRole('button').last().click();
   await captureScreen('people-reactions');

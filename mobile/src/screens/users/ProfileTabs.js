@@ -8,7 +8,7 @@ import { BadgeSection } from '../../components/badges/BadgeSection';
 import { FlavorProfileCard } from '../../components/catalog/FlavorProfileCard';
 import { CheckinCalendar } from '../../components/checkins/CheckinCalendar';
 import { PostList } from '../../components/posts/PostList';
-import { EmptyState, ScrollContent } from '../../components/ui';
+import { EmptyState, Notice, ScrollContent } from '../../components/ui';
 import { useRefresh } from '../../hooks/useRefresh';
 
 function useBrowseBrandsAction() {
@@ -20,7 +20,7 @@ function useBrowseBrandsAction() {
   };
 }
 
-export function OverviewTab({ profile, isOwn, header }) {
+export function OverviewTab({ profile, isOwn, followHint, header }) {
   const { t } = useTranslation();
   const browseAction = useBrowseBrandsAction();
   const refreshProfile = useRefresh(['Profile']);
@@ -33,13 +33,14 @@ export function OverviewTab({ profile, isOwn, header }) {
         emptyActions={isOwn ? [browseAction] : []}
       />
       <BadgeSection userId={profile.id} />
+      {followHint && <Notice tone="neutral" icon="people-outline" message={followHint} />}
       <CheckinCalendar userId={profile.id} />
       <ProfileTotals profile={profile} />
     </ScrollContent>
   );
 }
 
-export function HistoryTab({ profile, isOwn, header }) {
+export function HistoryTab({ profile, isOwn, followHint, header }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const checkinsQuery = useListCheckinsInfiniteQuery({ userId: profile.id });
@@ -54,11 +55,7 @@ export function HistoryTab({ profile, isOwn, header }) {
       emptyState={
         <EmptyState
           artwork="gourd"
-          title={
-            isOwn || profile.isFollowed
-              ? t('profile.noCheckins')
-              : t('profile.followForCheckins', { name: profile.displayName })
-          }
+          title={followHint ?? t('profile.noCheckins')}
           actions={isOwn ? [checkinAction] : []}
         />
       }

@@ -55,5 +55,10 @@ export function ProfileView({ userId, action }) {
       />
     </>
   );
-  return <Tab profile={profile} isOwn={isOwn} header={header} />;
+  // Explains why a non-follower's view of the calendar and the history is incomplete.
+  const followHint =
+    isOwn || profile.isFollowed
+      ? null
+      : t('profile.followForCheckins', { name: profile.displayName });
+  return <Tab profile={profile} isOwn={isOwn} followHint={followHint} header={header} />;
 }

@@ -68,13 +68,16 @@ it('asks a guest to sign in before following', async () => {
   expect(onNavigate).toHaveBeenCalledWith('SignIn', undefined);
 });
 
-it('tells a non-follower why the history is empty', async () => {
-  await renderProfile();
+it.each(['Overview', 'History'])(
+  'tells a non-follower why %s has no check-ins',
+  async (tabName) => {
+    await renderProfile();
 
-  await pressControl('radio', 'History');
+    await pressControl('radio', tabName);
 
-  expect(screen.getByText('Follow Thiago to see their check-ins')).toBeOnTheScreen();
-});
+    expect(screen.getByText('Follow Thiago to see their check-ins')).toBeOnTheScreen();
+  },
+);
 
 it('goes back after a confirmed block', async () => {
   mockApi.onPost('/blocks').reply(204);
