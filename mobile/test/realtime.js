@@ -3,6 +3,10 @@ import { AppState } from 'react-native';
 
 import { advanceTime } from './render';
 
+afterEach(() => {
+  AppState.currentState = 'active';
+});
+
 export function getLatestSocket(services) {
   return services.openSocket.mock.results.at(-1).value;
 }
@@ -13,6 +17,9 @@ export async function emitEvent(services, event) {
 }
 
 export async function changeAppState(appState) {
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
+  AppState.currentState = appState;
+  const { calls, results } = AppState.addEventListener.mock;
+  const activeCalls = calls.filter((_call, index) => !results[index].value.remove.mock.lastCall);
+  act(() => activeCalls.forEach(([, listener]) => listener(appState)));
   await advanceTime();
 }

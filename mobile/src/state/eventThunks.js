@@ -2,12 +2,14 @@ import { feedChanged } from './feedRevisionSlice';
 import { baseApi } from '../api/baseApi';
 import { refetchPostCounts } from '../api/postCounts';
 
-const { invalidateTags } = baseApi.util;
+const LIVE_TAGS = ['Notifications', 'Post', 'Reactions', 'Comments'];
+
+const { invalidateTags } = baseApi.enhanceEndpoints({ addTagTypes: LIVE_TAGS }).util;
 
 /** Recovers what happened while no socket was open. */
 export function refetchLiveData() {
   return (dispatch) => {
-    dispatch(invalidateTags(['Notifications', 'Post', 'Reactions', 'Comments']));
+    dispatch(invalidateTags(LIVE_TAGS));
     dispatch(feedChanged());
   };
 }
