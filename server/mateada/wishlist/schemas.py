@@ -1,0 +1,7 @@
+from uuid import UUID
+
+from mateada.core.schemas import Schema
+
+
+class WishlistRequest(Schema):
+    variant_id: UUID
