@@ -50,19 +50,38 @@ async def verify_credentials(
     # Counting before verification bounds concurrent attempts too.
     await rate_limiter.count_attempt(ADDRESS_LOGIN_LIMIT, client_address)
     await rate_limiter.count_attempt(EMAIL_LOGIN_LIMIT, body.email)
-    user = await db_session.scalar(select(User).where(User.email == body.email))
+    user = await find_user_by_credentials(db_session, body)
     if user is None:
-        # An unknown email takes as long as a wrong password.
-        await hash_password(body.password)
-    if user is None or not await verify_password(body.password, user.password_hash):
         raise UnauthorizedError(
             "invalid_credentials", "email or password is wrong", field="password"
         )
     await rate_limiter.discount_attempt(ADDRESS_LOGIN_LIMIT, client_address)
     await rate_limiter.discount_attempt(EMAIL_LOGIN_LIMIT, body.email)
+    require_active_user(user)
+    return user
+
+
+async def find_user_by_credentials(db_session: AsyncSession, body: LoginRequest) -> User | None:
+    has_email = User.email == body.email
+    password_hash = await db_session.scalar(select(User.password_hash).where(has_email))
+    if password_hash is None:
+        # An unknown email takes as long as a wrong password.
+        await hash_password(body.password)
+        return None
+    if not await verify_password(body.password, password_hash):
+        return None
+    # A concurrent password change either fails this match, or waits and revokes the new session.
+    users = await db_session.scalars(
+        select(User)
+        .where(has_email, User.password_hash == password_hash)
+        .with_for_update(read=True)
+    )
+    return users.first()
+
+
+def require_active_user(user: User) -> None:
     if not user.is_active:
         raise ForbiddenError("account_suspended", f"user_id={user.id} is suspended")
-    return user
 
 
 async def end_session(db_session: AsyncSession, *, session_id: UUID) -> None:

@@ -1,3 +1,4 @@
+import accounts from './accounts.json';
 import auth from './auth.json';
 import badges from './badges.json';
 import blocks from './blocks.json';
@@ -8,6 +9,8 @@ import common from './common.json';
 import follows from './follows.json';
 import media from './media.json';
 import notifications from './notifications.json';
+import passwords from './passwords.json';
+import policies from './policies.json';
 import posts from './posts.json';
 import reactions from './reactions.json';
 import reviews from './reviews.json';
@@ -17,6 +20,7 @@ import stories from './stories.json';
 import users from './users.json';
 
 export default [
+  accounts,
   auth,
   badges,
   blocks,
@@ -27,6 +31,8 @@ export default [
   follows,
   media,
   notifications,
+  passwords,
+  policies,
   posts,
   reactions,
   reviews,

@@ -6,7 +6,7 @@ import { AuthGreeting } from './AuthGreeting';
 import { useLogInMutation } from '../../api/auth';
 import { EmailField } from '../../components/auth/EmailField';
 import { PasswordField } from '../../components/auth/PasswordField';
-import { FormScreen, Notice, TextButton } from '../../components/ui';
+import { Column, FormScreen, Notice, TextButton } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { selectHasSessionExpired } from '../../state/authSlice';
 
@@ -33,10 +33,16 @@ export function SignInScreen({ navigation, route }) {
       {hasSessionExpired && <Notice tone="warning" message={t('errors.session_expired')} />}
       <EmailField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
       <PasswordField control={form.control} onSubmitEditing={form.submitForm} />
-      <TextButton
-        label={t('auth.switchToSignUp')}
-        onPress={() => navigation.replace('SignUp', { email: form.getValues('email') })}
-      />
+      <Column gap="none">
+        <TextButton
+          label={t('passwords.forgot')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+        <TextButton
+          label={t('auth.switchToSignUp')}
+          onPress={() => navigation.replace('SignUp', { email: form.getValues('email') })}
+        />
+      </Column>
     </FormScreen>
   );
 }

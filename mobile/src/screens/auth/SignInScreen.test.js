@@ -44,3 +44,12 @@ it('keeps the form when the server is unreachable', async () => {
 
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('yerba con palo');
 });
+
+it('passes the typed email to the password reset', async () => {
+  const { onNavigate } = await renderScreen(SignInScreen, { user: null });
+  await fillField('Email', 'lucia@example.com');
+
+  await pressButton('Forgot password?');
+
+  expect(onNavigate).toHaveBeenCalledWith('ForgotPassword', { email: 'lucia@example.com' });
+});

@@ -3,11 +3,12 @@ import { useDispatch } from 'react-redux';
 
 import { startSession } from '../../state/sessionThunks';
 import { AuthGreeting } from './AuthGreeting';
+import { AuthLinks } from './AuthLinks';
 import { useSignUpMutation } from '../../api/auth';
 import inputLimits from '../../api/inputLimits.json';
 import { EmailField } from '../../components/auth/EmailField';
 import { PasswordField } from '../../components/auth/PasswordField';
-import { FormScreen, FormTextField, TextButton } from '../../components/ui';
+import { AppText, Column, FormScreen, FormTextField, TextButton } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useLocale } from '../../i18n/LocaleProvider';
 
@@ -29,6 +30,11 @@ export function SignUpScreen({ navigation, route }) {
       submitLabel={t('auth.createAccount')}
       confirmsDiscard={false}
       closesOnSave={false}
+      footer={
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {t('policies.acceptance')}
+        </AppText>
+      }
     >
       <AuthGreeting title={t('auth.signUpTitle')} message={t('auth.signUpMessage')} />
       <FormTextField
@@ -44,10 +50,19 @@ export function SignUpScreen({ navigation, route }) {
       />
       <EmailField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
       <PasswordField isNew control={form.control} onSubmitEditing={form.submitForm} />
-      <TextButton
-        label={t('auth.switchToSignIn')}
-        onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
-      />
+      <Column gap="none">
+        <TextButton
+          label={t('auth.switchToSignIn')}
+          onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
+        />
+        <AuthLinks>
+          <TextButton
+            label={t('guidelines.title')}
+            onPress={() => navigation.navigate('Guidelines')}
+          />
+          <TextButton label={t('privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+        </AuthLinks>
+      </Column>
     </FormScreen>
   );
 }

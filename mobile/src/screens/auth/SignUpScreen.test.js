@@ -39,3 +39,20 @@ it('says when the email has an account', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('This email already has an account.');
 });
+
+it('states that the user accepts the guidelines and the privacy notice', async () => {
+  await renderScreen(SignUpScreen, { user: null });
+
+  expect(screen.getByText(/^By creating an account, you accept/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Community guidelines', 'Guidelines'],
+  ['Privacy notice', 'Privacy'],
+])('links to "%s"', async (label, routeName) => {
+  const { onNavigate } = await renderScreen(SignUpScreen, { user: null });
+
+  await pressButton(label);
+
+  expect(onNavigate).toHaveBeenCalledWith(routeName, undefined);
+});
