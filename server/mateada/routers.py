@@ -12,13 +12,16 @@ from mateada.notifications.router import router as notifications_router
 from mateada.posts.router import router as posts_router
 from mateada.reactions.router import router as reactions_router
 from mateada.realtime.router import router as realtime_router
+from mateada.recommendations.router import router as recommendations_router
 from mateada.reports.router import router as reports_router
 from mateada.reviews.router import router as reviews_router
 from mateada.rondas.router import router as rondas_router
+from mateada.statistics.router import router as statistics_router
 from mateada.stores.router import router as stores_router
 from mateada.stores.search_router import router as store_search_router
 from mateada.stories.router import router as stories_router
 from mateada.users.router import router as users_router
+from mateada.wishlist.router import router as wishlist_router
 
 ROUTERS = [
     health_router,
@@ -43,4 +46,7 @@ ROUTERS = [
     feed_router,
     notifications_router,
     realtime_router,
+    wishlist_router,
+    recommendations_router,
+    statistics_router,
 ]

@@ -12,6 +12,7 @@ from dev.demo.rondas import create_demo_rondas
 from dev.demo.stores import create_demo_stores
 from dev.demo.stories import replace_demo_stories
 from dev.demo.users import DEMO_USERS, create_demo_users
+from dev.demo.wishlists import create_demo_wishlists
 from mateada.core.clock import SystemClock
 from mateada.core.config import Settings
 from mateada.users.models import User
@@ -24,6 +25,7 @@ async def load_demo_data(db_session: AsyncSession, *, settings: Settings) -> boo
         await create_demo_users(context)
         await create_demo_posts(context)
         await create_demo_stores(context)
+        await create_demo_wishlists(context)
         await create_demo_photos(context)
         await create_demo_community(context)
         await create_demo_rondas(context)

@@ -688,6 +688,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_story_views_viewer_id"), "story_views", ["viewer_id"], unique=False)
     op.create_table(
+        "wishlist_items",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_wishlist_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id"], ["variants.id"], name=op.f("fk_wishlist_items_variant_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "variant_id", name=op.f("pk_wishlist_items")),
+    )
+    op.create_index(
+        op.f("ix_wishlist_items_variant_id"), "wishlist_items", ["variant_id"], unique=False
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("post_id", sa.Uuid(), nullable=False),
