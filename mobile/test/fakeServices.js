@@ -8,7 +8,7 @@ export function createFakeServices() {
     connection: createFakeConnection(),
     ...createFakeMediaServices(),
     ...createFakeRealtimeServices(),
-    sharing: { shareText: jest.fn(async () => {}) },
+    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     tokenStorage: {
       readToken: jest.fn(async () => null),
       writeToken: jest.fn(async () => {}),

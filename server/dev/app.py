@@ -19,6 +19,7 @@ def create_dev_settings(database_url: str) -> Settings:
     return Settings(
         database_url=database_url,
         jwt_secret=SecretStr("development-only-secret-0123456789"),
+        contact_email="hola@example.com",
         media_directory=SERVER_DIRECTORY / ".media" / str(make_url(database_url).database),
     )
 

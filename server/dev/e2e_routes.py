@@ -9,6 +9,7 @@ from dev.demo.users import DEMO_PASSWORD_HASH
 from mateada.auth.schemas import SessionResponse
 from mateada.auth.sessions import create_session
 from mateada.core.dependencies import AppSettings, CurrentTime, DatabaseSession
+from mateada.core.email import OutgoingEmail
 from mateada.core.schemas import Schema
 from mateada.media.cleanup import delete_expired_media
 from mateada.media.storage import get_media_directory
@@ -41,6 +42,12 @@ async def create_user(
 @router.put("/clock", status_code=204)
 async def set_clock_offset(offset_seconds: int, request: Request) -> None:
     request.app.state.services.clock.offset = timedelta(seconds=offset_seconds)
+
+
+@router.get("/emails")
+async def list_sent_emails(recipient: str, request: Request) -> list[OutgoingEmail]:
+    sent_emails = request.app.state.services.email_sender.sent_emails
+    return [email for email in sent_emails if email.recipient == recipient]
 
 
 @router.post("/media-cleanup", status_code=204)

@@ -8,6 +8,8 @@ from apscheduler.triggers.cron import CronTrigger
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
+from mateada.accounts.deletion import purge_deleted_accounts
+from mateada.auth.password_reset import delete_expired_codes
 from mateada.auth.sessions import delete_expired_sessions
 from mateada.core.clock import Clock
 from mateada.core.config import Settings
@@ -19,12 +21,14 @@ Job = Callable[[AsyncSession, Settings, datetime], Awaitable[None]]
 
 async def delete_expired_rows(db_session: AsyncSession, _settings: Settings, now: datetime) -> None:
     await delete_expired_sessions(db_session, now=now)
+    await delete_expired_codes(db_session, now=now)
     await delete_expired_counters(db_session, now=now)
 
 
 CRONTAB: dict[Job, str] = {
     delete_expired_media: "0 * * * *",
     delete_expired_rows: "30 * * * *",
+    purge_deleted_accounts: "15 6 * * *",
 }
 
 

@@ -1,3 +1,4 @@
+from mateada.accounts.router import router as accounts_router
 from mateada.auth.router import router as auth_router
 from mateada.badges.router import router as badges_router
 from mateada.blocks.router import router as blocks_router
@@ -26,6 +27,7 @@ from mateada.wishlist.router import router as wishlist_router
 ROUTERS = [
     health_router,
     auth_router,
+    accounts_router,
     catalog_router,
     media_router,
     badges_router,

@@ -1,3 +1,4 @@
+import { accountRoutes } from '../screens/accounts/routes';
 import { authRoutes } from '../screens/auth/routes';
 import { catalogRoutes } from '../screens/catalog/routes';
 import { checkinRoutes } from '../screens/checkins/routes';
@@ -17,6 +18,7 @@ import { userRoutes } from '../screens/users/routes';
  * `path` is the deep link. A form slides up. A guest-only screen closes on sign-in.
  */
 export const STACK_ROUTES = [
+  ...accountRoutes,
   ...authRoutes,
   ...catalogRoutes,
   ...checkinRoutes,

@@ -29,6 +29,8 @@ class Settings(BaseSettings):
     media_directory: Path
     smtp_url: SmtpUrl | None = None
     email_from: EmailStr | None = None
+    # The operator's address, which the app shows to everyone.
+    contact_email: EmailStr | None = None
     public_url: HttpUrl | None = None
     # A class that implements `PushSender`, as "module:Class".
     push_sender: ImportString[type] | None = None

@@ -13,6 +13,7 @@ import {
 } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { LANGUAGES } from '../../i18n/translations';
+import { AboutSection, AccountSection } from '../accounts/SettingsSections';
 
 const LANGUAGE_NAMES = Object.fromEntries(
   Object.entries(LANGUAGES).map(([code, { name }]) => [code, name]),
@@ -69,6 +70,8 @@ export function SettingsScreen({ navigation }) {
             labelsByValue={{ system: t('settings.system'), ...LANGUAGE_NAMES }}
           />
         </ListGroup>
+        {user && <AccountSection />}
+        <AboutSection />
         {user && <SignOutButton />}
       </ScrollContent>
     </Screen>
