@@ -13,9 +13,11 @@ import passwords from './passwords.json';
 import policies from './policies.json';
 import posts from './posts.json';
 import reactions from './reactions.json';
+import reports from './reports.json';
 import reviews from './reviews.json';
 import rondas from './rondas.json';
 import settings from './settings.json';
+import stores from './stores.json';
 import stories from './stories.json';
 import users from './users.json';
 
@@ -35,9 +37,11 @@ export default [
   policies,
   posts,
   reactions,
+  reports,
   reviews,
   rondas,
   settings,
+  stores,
   stories,
   users,
 ];

@@ -1,0 +1,101 @@
+import { API_URL } from '../support/addresses';
+import { expect, test } from '../support/fixtures';
+import { denyPosition, findStore, grantPosition } from '../support/stores';
+
+const BARCELONA = { lat: 41.392, lng: 2.165 };
+
+test('Map', async ({ api, app, captureScreen, context, t }) => {
+  await grantPosition(context, BARCELONA);
+  await app.openPath('/map', await api.logInDemoUser());
+  await app.pressButton(/^El Termo Azul,/);
+  await captureScreen('stores-map');
+  await app.pressButton(t('finder.showList'));
+  await captureScreen('stores-list');
+  await app.pressButton(t('finder.brand'));
+  await captureScreen('stores-brand-filter');
+  await app.pressButton(t('finder.anyBrand'));
+  await app.getByRole('checkbox', t('finder.online')).click();
+  await captureScreen('stores-online');
+});
+
+test('Map after an error and without nearby stores', async ({
+  app,
+  captureScreen,
+  context,
+  page,
+  t,
+}) => {
+  await grantPosition(context, { lat: 40.42, lng: -3.7 });
+  await page.route(`${API_URL}/stores?*`, (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await app.openPath('/map');
+  await expect(app.getByRole('button', t('common.retry'))).toBeVisible();
+  await captureScreen('stores-map-error');
+  await app.pressButton(t('common.retry'));
+  await expect(app.getByText(t('finder.nearestMatch'))).toBeVisible();
+  await captureScreen('stores-map-empty');
+});
+
+test('Map without a position', async ({ app, captureScreen, context, t }) => {
+  await app.openPath('/map');
+  await captureScreen('stores-permission');
+  await denyPosition(context);
+  await app.openPath('/map');
+  await captureScreen('stores-permission-denied');
+  await app.fillField(t('cities.search'), 'cordoba');
+  await expect(app.getByText('Córdoba').first()).toBeVisible();
+  await captureScreen('stores-city-search');
+});
+
+test('Store Detail', async ({ api, app, captureScreen, t }) => {
+  const session = await api.logInDemoUser();
+  const storeNames = {
+    'detail-online': 'Gourd Post',
+    'detail-pending': 'Kiosco Costanera',
+    detail: 'Casa Verde',
+  };
+  for (const [screenName, storeName] of Object.entries(storeNames)) {
+    await app.openPath(`/stores/${(await findStore(api, storeName)).id}`, session);
+    await captureScreen(`stores-${screenName}`);
+  }
+  await app.pressButton(t('stores.reportProblem'));
+  await captureScreen('stores-report');
+});
+
+test('Add Store', async ({ api, app, captureScreen, context, page, t }) => {
+  await grantPosition(context, BARCELONA);
+  await app.openPath('/map', await api.logInDemoUser());
+  await app.pressButton(t('stores.add'));
+  await app.fillField(t('storeForm.name'), 'Casa Verde');
+  await app.fillField(t('storeForm.address'), 'Verdi 48, Barcelona');
+  await expect(app.getByRole('button', /^Barcelona/)).toBeVisible();
+  await captureScreen('stores-add');
+  await app.pressButton(t('hours.add'));
+  await app.pressButton(t('hours.addShift'));
+  await captureScreen('stores-add-hours');
+  await app.pressButton(t('common.done'));
+  await app.pressButton(t('storeForm.save'));
+  await expect(app.getByRole('dialog', t('storeForm.duplicateTitle'))).toBeVisible();
+  await captureScreen('stores-add-duplicate');
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close') })
+    .click();
+  await app.pressButton(new RegExp(`^${t('storeForm.setPin')}`));
+  const map = page.getByRole('dialog').locator('svg:has(pattern)');
+  await map.dragTo(map, { targetPosition: { x: 40, y: 40 } });
+  await expect(app.getByRole('button', t('common.done'))).toBeEnabled();
+  await captureScreen('stores-add-pin');
+});
+
+test('Where to buy and the check-in store', async ({ api, app, captureScreen, context, t }) => {
+  await grantPosition(context, BARCELONA);
+  await app.openVariant(await api.findVariant('Canarias', 'Serena'), await api.logInDemoUser());
+  await app.getByRole('button', /^Tres Hojas/).scrollIntoViewIfNeeded();
+  await captureScreen('stores-where-to-buy');
+  await app.pressButton(t('checkins.checkIn'));
+  await app.pressButton(t('storePicker.add'));
+  await captureScreen('stores-picker');
+  await app.pressButton(/^Casa Verde/);
+  await captureScreen('stores-checkin');
+});

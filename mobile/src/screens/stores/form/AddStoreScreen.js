@@ -1,0 +1,87 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StockField } from './StockField';
+import { StoreFields } from './StoreFields';
+import {
+  buildStoreIdentity,
+  buildStoreRequest,
+  EMPTY_STORE_VALUES,
+  INLINE_ERROR_FIELDS,
+} from './storeValues';
+import { useCreateStoreMutation, useFindDuplicateStoresMutation } from '../../../api/stores';
+import { StoreChoiceSheet } from '../../../components/stores/StoreChoiceSheet';
+import { useOpenMap } from '../../../components/stores/useOpenMap';
+import { Button, FormScreen, useSheet, useToast } from '../../../components/ui';
+import { useApiForm } from '../../../hooks/useApiForm';
+
+/** @type {import('../../../api/client').ApiError} */
+const DUPLICATE_ERROR = { status: 409, code: 'possible_duplicate_store', fields: [] };
+
+export function AddStoreScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { openSheet, closeSheet } = useSheet();
+  const openMap = useOpenMap();
+  const [findDuplicateStores] = useFindDuplicateStoresMutation();
+  const [createStore, { data: createdStore }] = useCreateStoreMutation();
+  const dismissedIdsRef = useRef([]);
+
+  const form = useApiForm({
+    defaultValues: {
+      ...EMPTY_STORE_VALUES,
+      ...(route.params?.isOnline && { type: 'online' }),
+      variants: [],
+    },
+    draftKey: 'store',
+    inlineErrorFields: INLINE_ERROR_FIELDS,
+    onSubmit: saveStore,
+  });
+
+  function showDuplicates(duplicates) {
+    function saveAnyway() {
+      closeSheet();
+      dismissedIdsRef.current = duplicates.map(({ id }) => id);
+      form.submitForm();
+    }
+
+    openSheet(
+      <StoreChoiceSheet
+        title={t('storeForm.duplicateTitle')}
+        message={t('storeForm.duplicateMessage')}
+        stores={duplicates}
+        onSelect={(storeId) => navigation.navigate('StoreDetail', { storeId })}
+      >
+        <Button variant="secondary" label={t('storeForm.saveAnyway')} onPress={saveAnyway} />
+      </StoreChoiceSheet>,
+    );
+  }
+
+  async function saveStore(values) {
+    const duplicates = await findDuplicateStores(buildStoreIdentity(values)).unwrap();
+    if (duplicates.some(({ id }) => !dismissedIdsRef.current.includes(id))) {
+      showDuplicates(duplicates);
+      throw DUPLICATE_ERROR;
+    }
+    const variantIds = values.variants.map(({ id }) => id);
+    await createStore({ ...buildStoreRequest(values), variantIds }).unwrap();
+    showToast(t('storeForm.added'));
+  }
+
+  useEffect(() => {
+    if (form.isSaved && createdStore) openMap({ storeId: createdStore.id });
+  }, [form.isSaved, createdStore, openMap]);
+
+  return (
+    <FormScreen
+      title={t('stores.add')}
+      form={form}
+      submitLabel={t('storeForm.save')}
+      closesOnSave={false}
+    >
+      <StoreFields control={form.control}>
+        <StockField control={form.control} />
+      </StoreFields>
+    </FormScreen>
+  );
+}

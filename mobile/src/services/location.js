@@ -1,0 +1,45 @@
+import { openSettings } from 'expo-linking';
+import * as Location from 'expo-location';
+
+const POSITION_TIMEOUT_MS = 10_000;
+const MAX_POSITION_AGE_MS = 5 * 60_000;
+
+/** Resolves to null on a timeout, because a position request can hang indoors. */
+async function readDeviceLocation(isPrecise) {
+  const lastLocation = isPrecise
+    ? null
+    : await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
+  if (lastLocation) return lastLocation;
+
+  let timeoutId;
+  const timeout = new Promise((resolve) => {
+    timeoutId = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+  });
+  const request = Location.getCurrentPositionAsync({
+    accuracy: isPrecise ? Location.Accuracy.High : Location.Accuracy.Balanced,
+    mayShowUserSettingsDialog: isPrecise,
+  });
+  return Promise.race([request, timeout]).finally(() => clearTimeout(timeoutId));
+}
+
+/**
+ * Never prompts for the permission.
+ * @returns {Promise<{status: 'available' | 'undetermined' | 'denied' | 'disabled' | 'unavailable', position?: import('../lib/geo').Position}>}
+ */
+async function readPosition({ isPrecise = false } = {}) {
+  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  if (!granted) return { status: canAskAgain ? 'undetermined' : 'denied' };
+  if (!(await Location.hasServicesEnabledAsync())) return { status: 'disabled' };
+
+  // The request rejects when the device has no fix, which the user sees as "unavailable".
+  const deviceLocation = await readDeviceLocation(isPrecise).catch(() => null);
+  if (!deviceLocation) return { status: 'unavailable' };
+  const { latitude, longitude } = deviceLocation.coords;
+  return { status: 'available', position: { lat: latitude, lng: longitude } };
+}
+
+export const location = {
+  readPosition,
+  requestPermission: Location.requestForegroundPermissionsAsync,
+  openSettings,
+};
