@@ -1,7 +1,10 @@
 import { localFiles } from './localFiles';
+import { location } from './location';
+import { MapView } from './MapView';
 import { mediaPicker } from './mediaPicker';
 import { push } from './push';
 import { sharing } from './sharing';
+import { TimePicker } from './TimePicker';
 import { tokenStorage } from './tokenStorage';
 import { VideoPlayer } from './VideoPlayer';
 import { createConnection } from '../../src/services/connection';
@@ -12,10 +15,13 @@ export function createBrowserServices(apiUrl) {
     apiUrl,
     connection: createConnection(apiUrl),
     localFiles,
+    location,
+    MapView,
     mediaPicker,
     openSocket,
     push,
     sharing,
+    TimePicker,
     tokenStorage,
     VideoPlayer,
   };

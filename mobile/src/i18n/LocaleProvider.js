@@ -14,7 +14,8 @@ const LocaleContext = createContext(null);
 export function LocaleProvider({ children }) {
   const preference = useSelector((state) => state.preferences.language);
   const deviceLocales = useLocales();
-  const [{ firstWeekday }] = useCalendars();
+  const [{ measurementSystem }] = deviceLocales;
+  const [{ firstWeekday, uses24hourClock }] = useCalendars();
 
   const deviceLanguage = deviceLocales.find(
     ({ languageCode }) => languageCode in LANGUAGES,
@@ -26,7 +27,13 @@ export function LocaleProvider({ children }) {
 
   const locale = useMemo(() => {
     const translator = createTranslator(language);
-    const formatters = createFormatters({ language, localeTag, t: translator.t });
+    const formatters = createFormatters({
+      language,
+      localeTag,
+      measurementSystem,
+      uses24hourClock,
+      t: translator.t,
+    });
     translator.services.formatter.add('number', formatters.formatNumber);
     return {
       ...formatters,
@@ -35,7 +42,7 @@ export function LocaleProvider({ children }) {
       localeTag,
       weekStartsOn: (firstWeekday ?? MONDAY) - 1,
     };
-  }, [language, localeTag, firstWeekday]);
+  }, [language, localeTag, firstWeekday, measurementSystem, uses24hourClock]);
 
   return (
     <I18nextProvider i18n={locale.translator}>

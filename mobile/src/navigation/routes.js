@@ -5,9 +5,11 @@ import { checkinRoutes } from '../screens/checkins/routes';
 import { mediaRoutes } from '../screens/media/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { postRoutes } from '../screens/posts/routes';
+import { reportRoutes } from '../screens/reports/routes';
 import { reviewRoutes } from '../screens/reviews/routes';
 import { rondaRoutes } from '../screens/rondas/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { storeRoutes } from '../screens/stores/routes';
 import { storyRoutes } from '../screens/stories/routes';
 import { userRoutes } from '../screens/users/routes';
 
@@ -25,9 +27,11 @@ export const STACK_ROUTES = [
   ...mediaRoutes,
   ...notificationRoutes,
   ...postRoutes,
+  ...reportRoutes,
   ...reviewRoutes,
   ...rondaRoutes,
   ...settingsRoutes,
+  ...storeRoutes,
   ...storyRoutes,
   ...userRoutes,
 ];

@@ -1,9 +1,12 @@
 import { createConnection } from './connection';
 import { localFiles } from './localFiles';
+import { location } from './location';
+import { MapView } from './MapView';
 import { mediaPicker } from './mediaPicker';
 import { openSocket } from './openSocket';
 import { push } from './push';
 import { sharing } from './sharing';
+import { TimePicker } from './TimePicker';
 import { tokenStorage } from './tokenStorage';
 import { VideoPlayer } from './VideoPlayer';
 
@@ -12,10 +15,13 @@ export function createDeviceServices(apiUrl) {
     apiUrl,
     connection: createConnection(apiUrl),
     localFiles,
+    location,
+    MapView,
     mediaPicker,
     openSocket,
     push,
     sharing,
+    TimePicker,
     tokenStorage,
     VideoPlayer,
   };

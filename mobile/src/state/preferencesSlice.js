@@ -3,7 +3,12 @@ import { createSlice } from '@reduxjs/toolkit';
 /** Settings of the phone, which outlive a sign-out. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { appearance: 'system', language: 'system', hasSeenPushPrompt: false },
+  initialState: {
+    appearance: 'system',
+    language: 'system',
+    hasSeenPushPrompt: false,
+    searchCity: null,
+  },
   reducers: {
     preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
   },

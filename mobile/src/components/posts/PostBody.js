@@ -30,6 +30,7 @@ export function PostBody({ post, showsVariant = true, maxLineCount, onPressVaria
       {showsVariant ? (
         <VariantBanner
           variant={post.variant}
+          detail={post.store && t('stores.fromStore', { name: post.store.name })}
           trailing={rating}
           hasChevron={Boolean(onPressVariant)}
           onPress={onPressVariant}

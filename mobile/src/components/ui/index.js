@@ -19,6 +19,7 @@ export { ListRow } from './ListRow';
 export { MediaImage } from './MediaImage';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';
+export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { QueryView } from './QueryView';
 export { Screen, ScreenFooter } from './Screen';

@@ -9,6 +9,7 @@ import { VariantChips } from './VariantChips';
 import { useGetBrandQuery } from '../../api/catalog';
 import { FlavorProfileCard } from '../../components/catalog/FlavorProfileCard';
 import { LatestReviews } from '../../components/reviews/LatestReviews';
+import { WhereToBuy } from '../../components/stores/WhereToBuy';
 import {
   Column,
   QueryView,
@@ -42,7 +43,7 @@ function BrandSkeleton() {
 export function BrandDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const brandQuery = useGetBrandQuery(route.params.brandId);
-  const refreshScreen = useRefresh(['Catalog', 'PostList']);
+  const refreshScreen = useRefresh(['Catalog', 'PostList', 'StoreList']);
   const brand = brandQuery.currentData;
   const variant =
     brand?.variants.find(({ id }) => id === route.params.variantId) ?? brand?.variants[0];
@@ -63,6 +64,7 @@ export function BrandDetailScreen({ navigation, route }) {
                     onSelect={(variantId) => navigation.setParams({ variantId })}
                   />
                   <FlavorProfileCard title={t('brands.flavorProfile')} profile={variant} />
+                  <WhereToBuy variantId={variant.id} />
                   <LatestReviews variantId={variant.id} />
                 </>
               )}

@@ -11,6 +11,7 @@ import { useCreateCheckinMutation } from '../../api/checkins';
 import inputLimits from '../../api/inputLimits.json';
 import { PhotoButton } from '../../components/media/PhotoButton';
 import { PhotoPreview } from '../../components/media/PhotoPreview';
+import { StoreChip } from '../../components/stores/StoreChip';
 import { FormScreen, FormTextField, useToast } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useMediaUpload } from '../../hooks/useMediaUpload';
@@ -30,7 +31,7 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) 
     ? { audience: 'rondas', rondaIds: [initialRondaId] }
     : checkinDefaults;
 
-  async function postCheckin({ variant, note, photo, ...values }) {
+  async function postCheckin({ variant, note, photo, store, ...values }) {
     const { audience, rondaIds } = resolveAudience(values);
     const consumedAt = formatRFC3339(new Date(), { fractionDigits: 3 });
     await createCheckin({
@@ -38,6 +39,7 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) 
       variantId: variant.id,
       consumedAt,
       note,
+      storeId: store?.id,
       mediaId: await upload.uploadFile(photo),
       audience,
       rondaIds,
@@ -47,7 +49,13 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) 
   }
 
   const form = useApiForm({
-    defaultValues: { variant: initialVariant, note: '', photo: null, ...initialAudience },
+    defaultValues: {
+      variant: initialVariant,
+      note: '',
+      photo: null,
+      store: null,
+      ...initialAudience,
+    },
     draftKey: 'checkin',
     inlineErrorFields: ['note'],
     onSubmit: postCheckin,
@@ -65,7 +73,12 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants }) 
         placeholder={t('checkins.notePlaceholder')}
         limits={inputLimits.CheckinRequest.note}
         trailing={<PhotoPreview control={form.control} upload={upload} />}
-        footer={<PhotoButton control={form.control} upload={upload} />}
+        footer={
+          <>
+            <PhotoButton control={form.control} upload={upload} />
+            <StoreChip control={form.control} />
+          </>
+        }
       />
       <AudienceField control={form.control} />
     </FormScreen>
