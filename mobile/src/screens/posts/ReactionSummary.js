@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getPagedItems } from '../../api/pagedQuery';
 import { useListReactionsInfiniteQuery } from '../../api/reactions';
-import { AppText, Avatar, Icon, Row, Touchable } from '../../components/ui';
+import { AppText, Icon, Touchable } from '../../components/ui';
+import { AvatarStack } from '../../components/users/AvatarStack';
 import { countReactions } from '../../lib/reactions';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
-
-const AVATAR_COUNT = 3;
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 /** Leads to the list of who reacted. @param {{post: import('../../api/posts').Post}} props */
 export function ReactionSummary({ post }) {
@@ -25,13 +23,7 @@ export function ReactionSummary({ post }) {
       onPress={() => navigation.navigate('PostReactions', { postId: post.id })}
       style={styles.summary}
     >
-      <Row gap="none">
-        {users.slice(0, AVATAR_COUNT).map((user) => (
-          <View key={user.id} style={styles.avatar}>
-            <Avatar user={user} size={24} />
-          </View>
-        ))}
-      </Row>
+      {users.length > 0 && <AvatarStack users={users} />}
       <AppText variant="caption" color="onSurfaceVariant" style={styles.text}>
         {users.length > 0
           ? t('reactions.summary', { name: users[0].displayName, count: reactionCount - 1 })
@@ -47,17 +39,11 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     marginBottom: -spacing.sm,
     paddingTop: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.outline,
-  },
-  avatar: {
-    marginRight: -7,
-    padding: 2,
-    borderRadius: radii.full,
-    backgroundColor: colors.surface,
   },
   text: { flex: 1 },
 }));
