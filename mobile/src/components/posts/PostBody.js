@@ -32,7 +32,8 @@ export function PostBody({ post, showsVariant = true, maxLineCount, onPressVaria
           variant={post.variant}
           detail={post.store && t('stores.fromStore', { name: post.store.name })}
           trailing={rating}
-          hasChevron={Boolean(onPressVariant)}
+          // Five stars and a chevron leave too little width for the brand name at 320 pt.
+          hasChevron={Boolean(onPressVariant) && !isReview}
           onPress={onPressVariant}
         />
       ) : (
