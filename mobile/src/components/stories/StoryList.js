@@ -6,6 +6,8 @@ import { spacing } from '../../theme';
 import { Row } from '../ui';
 import { StoryCircle, StoryCircleSkeleton } from './StoryCircle';
 import { useStoryGroups } from './useStoryGroups';
+import { useResumeEffect } from '../../hooks/useForeground';
+import { useRefresh } from '../../hooks/useRefresh';
 import { findStartStory } from '../../lib/stories';
 
 function GroupCircle({ group: { name, type, stories, unseenCount }, rondaId }) {
@@ -51,6 +53,7 @@ export function StoryList({ rondaId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, groups } = useStoryGroups(rondaId);
+  useResumeEffect(useRefresh(['StoryList']));
   if (query.isUninitialized) return null;
 
   return (

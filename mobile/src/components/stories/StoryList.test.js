@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { StoryList } from './StoryList';
 import { getRequests, mockApi, mockList } from '../../../test/mockApi';
+import { changeAppState } from '../../../test/realtime';
 import { advanceTime, pressButton, renderScreen } from '../../../test/render';
 import { buildOwnStory, buildRondaStory, buildStory } from '../../../test/storyFactories';
 
@@ -74,6 +75,17 @@ it('drops a cached story when it expires', async () => {
   await advanceTime(60_000);
 
   expect(getButtonLabels()).toEqual(['Add a story', 'Amargos, 1 new story']);
+});
+
+it('reloads when the app returns from the background', async () => {
+  mockList('/stories', []);
+  await renderList();
+  await changeAppState('background');
+  mockList('/stories', [buildStory()]);
+
+  await changeAppState('active');
+
+  expect(getButtonLabels()).toContain('Thiago, 1 new story');
 });
 
 it('retries after a failed request', async () => {

@@ -50,8 +50,13 @@ function GestureArea({ name, flex, onTap, onHoldChange, onDrag, onDragEnd }) {
  * @param {Animated.Value} props.dragOffset Follows a downward drag.
  */
 export function StoryGestures({ sequence, dragOffset, onHoldChange, onDismiss }) {
-  // A story can expire during a hold, and an unmounted gesture reports no end.
-  useEffect(() => () => onHoldChange(false), [onHoldChange]);
+  // The story can change during a gesture, and an unmounted gesture reports no end.
+  useEffect(() => {
+    return () => {
+      onHoldChange(false);
+      dragOffset.setValue(0);
+    };
+  }, [dragOffset, onHoldChange]);
 
   function handleDrag({ translationX, translationY }) {
     onHoldChange(true);

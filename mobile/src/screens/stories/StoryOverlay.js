@@ -11,10 +11,11 @@ import { AppText, Column, Row, Tag } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { addOpacity, artColors, spacing } from '../../theme';
 
-// Dark enough behind the text for it to be readable over a white photo.
-const TOP_SCRIM = [0.8, 0.72, 0.6, 0.25, 0].map((opacity) => addOpacity(artColors.ink, opacity));
+// Keeps the text readable over a white photo.
+const SCRIM_OPACITIES = [0.76, 0.67, 0.5, 0.27, 0.08, 0];
+const TOP_SCRIM = SCRIM_OPACITIES.map((opacity) => addOpacity(artColors.ink, opacity));
 const BOTTOM_SCRIM = [...TOP_SCRIM].reverse();
-const SCRIM_FADE_HEIGHT = 88;
+const SCRIM_FADE_HEIGHT = 110;
 
 /** Everything that is drawn over a story. `children` are the playback buttons. */
 export function StoryOverlay({ story, groupStories, progress, isHidden, children }) {

@@ -9,7 +9,7 @@ import { StoryOverlay } from './StoryOverlay';
 import { StorySlide } from './StorySlide';
 import { useStorySequence } from './useStorySequence';
 import { IconButton, useIsSheetOpen } from '../../components/ui';
-import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useIsInForeground } from '../../hooks/useForeground';
 import { artColors } from '../../theme';
 
 /** @param {{groups: import('../../lib/stories').StoryGroup[], initialStoryId: string}} props */
@@ -17,7 +17,7 @@ export function StoryPlayer({ groups, initialStoryId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
+  const isInForeground = useIsInForeground();
   const isSheetOpen = useIsSheetOpen();
   const [isHeld, setIsHeld] = useState(false);
   const [isPausedByButton, setIsPausedByButton] = useState(false);
@@ -25,6 +25,7 @@ export function StoryPlayer({ groups, initialStoryId }) {
   const [dragOffset] = useState(() => new Animated.Value(0));
   const sequence = useStorySequence(groups, initialStoryId);
   const { story, nextStory, groupStories, rewindCount } = sequence;
+  const isPaused = isHeld || isPausedByButton || isSheetOpen || !isFocused || !isInForeground;
 
   const hasEnded = story === undefined;
   useEffect(() => {
@@ -77,7 +78,7 @@ export function StoryPlayer({ groups, initialStoryId }) {
             key={`${slideStory.id}-${rewindCount}`}
             story={slideStory}
             isActive={slideStory === story}
-            isPaused={isHeld || isPausedByButton || isSheetOpen || !isFocused || !isAppActive}
+            isPaused={isPaused}
             isMuted={isMuted}
             renderControls={renderControls}
             onEnd={sequence.showNextStory}

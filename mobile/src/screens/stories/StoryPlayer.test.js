@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { StoryViewerScreen } from './StoryViewerScreen';
 import { mockApi, mockList } from '../../../test/mockApi';
+import { changeAppState } from '../../../test/realtime';
 import { advanceTime, pressButton, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../../test/render';
 import { buildOwnStory, buildRondaStory, buildStory } from '../../../test/storyFactories';
 
@@ -12,7 +13,6 @@ const PHOTO_DURATION_MS = 6000;
 
 // These play in the order own, first, second, ronda-story.
 beforeEach(() => {
-  AppState.currentState = 'active';
   mockApi.onPost(/views$/).reply(204);
   mockList('/stories', [
     buildStory({ id: 'second' }),
@@ -49,11 +49,6 @@ function changeHoldState(oldState, state) {
   act(() =>
     DeviceEventEmitter.emit('onGestureHandlerStateChange', { handlerTag, oldState, state }),
   );
-}
-
-function moveAppToBackground() {
-  AppState.currentState = 'background';
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
 }
 
 function getVideoPlayer() {
@@ -106,7 +101,7 @@ it.each([
   ['during a hold', () => changeHoldState(State.BEGAN, State.ACTIVE)],
   ['after Pause is pressed', () => pressButton('Pause')],
   ['while a sheet is open', () => pressButton('Delete story')],
-  ['in the background', moveAppToBackground],
+  ['in the background', () => changeAppState('background')],
 ])('pauses %s', async (_name, pausePlayback) => {
   await playPhoto('own');
 

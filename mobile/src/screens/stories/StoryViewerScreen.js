@@ -29,12 +29,15 @@ export function StoryViewerScreen({ route, navigation }) {
   if (hasStory && !hasStarted) setHasStarted(true);
   if (hasStarted) return <StoryPlayer groups={groups} initialStoryId={storyId} />;
 
+  // A cached list that is being refetched does not prove that the story is gone.
+  const settledQuery =
+    query.isSuccess && !query.isFetching ? query : { ...query, currentData: undefined };
   return (
     <Screen>
       <ScreenHeader hasCloseButton />
       <ScrollContent>
         {user ? (
-          <QueryView query={query} skeleton={<Skeleton height={480} radius={radii.card} />}>
+          <QueryView query={settledQuery} skeleton={<Skeleton height={480} radius={radii.card} />}>
             {() => (
               <EmptyState
                 artwork="gourd"
