@@ -6,6 +6,7 @@ import { PostBody } from '../../components/posts/PostBody';
 import { PostFooter } from '../../components/posts/PostFooter';
 import { PostHeader } from '../../components/posts/PostHeader';
 import { PostMenuButton } from '../../components/posts/PostMenuButton';
+import { StoreLink } from '../../components/stores/StoreLink';
 import { AppText, Card } from '../../components/ui';
 import { useLocale } from '../../i18n/LocaleProvider';
 
@@ -31,6 +32,7 @@ export function PostDetailCard({ post, onPressComments }) {
           navigation.navigate('BrandDetail', { brandId: variant.brand.id, variantId: variant.id })
         }
       />
+      {post.store && <StoreLink store={post.store} />}
       <AppText variant="caption" color="onSurfaceSubtle">
         {details.join(' · ')}
       </AppText>

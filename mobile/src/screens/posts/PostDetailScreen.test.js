@@ -83,3 +83,12 @@ it('opens the list of who reacted', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('PostReactions', { postId: 'review-1' });
 });
+
+it('opens the store of a check-in', async () => {
+  const store = { id: 'store-1', name: 'Casa Verde' };
+  const { onNavigate } = await renderPost(buildCheckin({ store }));
+
+  await pressButton('Casa Verde');
+
+  expect(onNavigate).toHaveBeenCalledWith('StoreDetail', { storeId: 'store-1' });
+});
