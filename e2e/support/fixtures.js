@@ -47,7 +47,10 @@ export const test = baseTest.extend({
   captureScreen: ({ page, t }, provide, { project }) =>
     provide(async (name, { isLoading = false } = {}) => {
       await expect(page.getByRole('button').first()).toBeVisible();
-      const loadingIndicators = page.getByRole('progressbar', { name: t('common.loading') });
+      const loadingIndicators = page.getByRole('progressbar', {
+        name: t('common.loading'),
+        exact: true,
+      });
       await expect(loadingIndicators.first()).toBeVisible({ visible: isLoading });
       const violations = await findAccessibilityViolations(page);
       await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`) });
