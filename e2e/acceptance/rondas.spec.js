@@ -93,3 +93,14 @@ test('An owner removes a post, transfers the Ronda and leaves', async ({ api, ap
 
   await expect(app.getByText('You left Sunday Circle')).toBeVisible();
 });
+
+test('A shared check-in reaches an open Ronda without a refresh', async ({ api, app }) => {
+  const [owner, member] = [await api.createUser(), await api.createUser('Bruno')];
+  const ronda = await createRonda(api, owner, { members: [member] });
+  await app.openPath(`/rondas/${ronda.id}`, member);
+  await expect(app.getByText('Nobody has poured yet')).toBeVisible();
+
+  await shareCheckin(api, owner, ronda);
+
+  await expect(app.getByText(NOTE)).toBeVisible();
+});

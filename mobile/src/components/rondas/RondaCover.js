@@ -55,7 +55,7 @@ export function RondaCover({ ronda, isLarge = false }) {
         <Icon name={VISIBILITY_ICONS[ronda.visibility]} size={13} color={artColors.paper} />
         <AppText variant="overline" style={styles.text}>
           {t(`rondas.visibility.${ronda.visibility}.name`)}
-          {isLarge && ` · ${t(`rondas.topics.${ronda.topic}`)}`}
+          {isLarge && ronda.topic !== 'other' && ` · ${t(`rondas.topics.${ronda.topic}`)}`}
         </AppText>
       </Row>
       <AppText

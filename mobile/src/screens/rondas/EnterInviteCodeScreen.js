@@ -24,12 +24,6 @@ export function EnterInviteCodeScreen() {
       confirmsDiscard={false}
       closesOnSave={false}
     >
-      <EmptyState
-        isCompact
-        artwork="circle"
-        title={t('rondas.enterCodeTitle')}
-        message={t('rondas.enterCodeMessage')}
-      />
       <FormTextField
         autoFocus
         control={form.control}
@@ -42,6 +36,13 @@ export function EnterInviteCodeScreen() {
         autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
+      />
+      {/* Below the field, which the keyboard would otherwise cover on a small phone. */}
+      <EmptyState
+        isCompact
+        artwork="circle"
+        title={t('rondas.enterCodeTitle')}
+        message={t('rondas.enterCodeMessage')}
       />
     </FormScreen>
   );

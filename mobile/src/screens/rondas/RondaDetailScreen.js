@@ -39,10 +39,14 @@ function HeaderActions({ ronda }) {
 function NonMemberView({ ronda }) {
   const { t } = useTranslation();
   const { joinRonda, isJoining } = useJoinPublicRonda(ronda);
+  // A moderator can also open a reported or hidden Ronda.
+  const isJoinable = ronda.visibility === 'public' && !ronda.hidden;
   return (
     <>
       <RondaOverview ronda={ronda} />
-      <Button label={t('rondas.joinRonda')} isLoading={isJoining} onPress={joinRonda} />
+      {isJoinable && (
+        <Button label={t('rondas.joinRonda')} isLoading={isJoining} onPress={joinRonda} />
+      )}
       <Card>
         <EmptyState
           isCompact

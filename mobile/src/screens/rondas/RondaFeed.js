@@ -10,8 +10,9 @@ import {
   CHECKIN_BUTTON_CLEARANCE,
   FloatingCheckinButton,
 } from '../../components/checkins/FloatingCheckinButton';
-import { PostList } from '../../components/posts/PostList';
+import { LivePostList } from '../../components/posts/LivePostList';
 import { MemberPreview } from '../../components/rondas/MemberPreview';
+import { StoryList } from '../../components/stories/StoryList';
 import { Button, Card, EmptyState, Icon, Row, SectionHeader } from '../../components/ui';
 import { useRefresh } from '../../hooks/useRefresh';
 import { radii, spacing } from '../../theme';
@@ -58,7 +59,8 @@ export function RondaFeed({ ronda }) {
 
   return (
     <>
-      <PostList
+      <LivePostList
+        url={`/rondas/${ronda.id}/posts`}
         query={postsQuery}
         onRefresh={refreshRonda}
         renderItem={(post) => <RondaPostItem ronda={ronda} post={post} />}
@@ -67,6 +69,7 @@ export function RondaFeed({ ronda }) {
           <>
             <RondaOverview ronda={ronda} showsMemberCount={false} />
             <MemberActions ronda={ronda} />
+            {!ronda.hidden && <StoryList rondaId={ronda.id} />}
             <SectionHeader title={t('rondas.checkins')} />
           </>
         }

@@ -6,6 +6,7 @@ import inputLimits from '../../api/inputLimits.json';
 import { ChoiceRow } from '../../components/rondas/ChoiceRow';
 import { Chip, Column, FormTextField, ListGroup, Row, SectionHeader } from '../../components/ui';
 import { RONDA_TOPICS, VISIBILITY_ICONS } from '../../lib/rondas';
+import { spacing } from '../../theme';
 
 function TopicField({ control }) {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ function TopicField({ control }) {
   return (
     <Column gap="xs">
       <SectionHeader title={t('rondas.topic')} />
-      <Row wrap role="radiogroup" aria-label={t('rondas.topic')} style={styles.chips}>
+      <Row wrap gap="none" role="radiogroup" aria-label={t('rondas.topic')} style={styles.chips}>
         {RONDA_TOPICS.map((topic) => (
           <Chip
             key={topic}
@@ -83,5 +84,5 @@ export function RondaFields({ form }) {
 
 const styles = StyleSheet.create({
   // A chip's touch target already spaces the rows.
-  chips: { rowGap: 0 },
+  chips: { columnGap: spacing.sm },
 });
