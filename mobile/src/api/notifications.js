@@ -20,7 +20,7 @@ export const {
   useMarkNotificationsReadMutation,
   useGetNotificationSettingsQuery,
   useUpdateNotificationSettingMutation,
-} = baseApi.enhanceEndpoints({ addTagTypes: ['Notifications', 'UnreadCount'] }).injectEndpoints({
+} = baseApi.enhanceEndpoints({ addTagTypes: ['Notifications'] }).injectEndpoints({
   endpoints: (build) => ({
     listNotifications: definePagedQuery(build, {
       query: () => ({ url: '/notifications' }),
@@ -29,7 +29,7 @@ export const {
     getUnreadCount: build.query({
       query: () => ({ url: '/notifications/unread-count' }),
       transformResponse: (response) => response.unreadCount,
-      providesTags: [...NOTIFICATION_TAGS, 'UnreadCount'],
+      providesTags: NOTIFICATION_TAGS,
     }),
     markNotificationsRead: build.mutation({
       query: (readUntil) => ({
@@ -37,7 +37,7 @@ export const {
         url: '/notifications/read-marker',
         data: { readUntil },
       }),
-      invalidatesTags: invalidateOnSuccess(['UnreadCount']),
+      invalidatesTags: invalidateOnSuccess(['Notifications']),
     }),
     getNotificationSettings: build.query({
       query: () => ({ url: '/me/notification-settings' }),

@@ -29,14 +29,14 @@ function ActorAvatar({ notification: { actor, type, reactionKind } }) {
   );
 }
 
-/** @param {{notification: import('../../api/notifications').Notification}} props */
-export function NotificationRow({ notification }) {
+/** @param {{notification: import('../../api/notifications').Notification, isNew: boolean}} props */
+export function NotificationRow({ notification, isNew }) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useLocale();
   const styles = useStyles();
   const navigation = useNavigation();
   const openProfile = useOpenProfile();
-  const { type, actor, post, commentText, rondaName, createdAt, isRead } = notification;
+  const { type, actor, post, commentText, rondaName, createdAt } = notification;
 
   function openSubject() {
     if (post) navigation.navigate('PostDetail', { postId: post.id });
@@ -58,9 +58,9 @@ export function NotificationRow({ notification }) {
             </AppText>
           )}
           <Row gap="xs">
-            {!isRead && <View style={styles.unreadDot} />}
-            <AppText variant="caption" color={isRead ? 'onSurfaceSubtle' : 'primary'}>
-              {!isRead && `${t('notifications.unread')} · `}
+            {isNew && <View style={styles.unreadDot} />}
+            <AppText variant="caption" color={isNew ? 'primary' : 'onSurfaceSubtle'}>
+              {isNew && `${t('notifications.unread')} · `}
               {formatRelativeTime(createdAt)}
             </AppText>
           </Row>

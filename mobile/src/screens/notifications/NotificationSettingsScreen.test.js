@@ -15,6 +15,12 @@ function renderSettings(permission = 'granted') {
   return renderScreen(NotificationSettingsScreen, { services });
 }
 
+/** `toBeChecked` does not recognize Android's native switch, whose prop is `on`. */
+function getSwitchValue(label) {
+  const { props } = screen.getByLabelText(label);
+  return props.on ?? props.value;
+}
+
 async function disableComments() {
   fireEvent(screen.getByLabelText('Comments'), 'valueChange', false);
   await advanceTime();
@@ -23,8 +29,8 @@ async function disableComments() {
 it('shows which types are on', async () => {
   await renderSettings();
 
-  expect(screen.getByLabelText('Reactions')).not.toBeChecked();
-  expect(screen.getByLabelText('Ronda check-ins')).toBeChecked();
+  expect(getSwitchValue('Reactions')).toBe(false);
+  expect(getSwitchValue('Ronda check-ins')).toBe(true);
 });
 
 it('saves a toggle', async () => {
@@ -34,7 +40,7 @@ it('saves a toggle', async () => {
   await disableComments();
 
   expect(getRequestBodies('put', COMMENT_SETTING_URL)).toEqual([{ isEnabled: false }]);
-  expect(screen.getByLabelText('Comments')).not.toBeChecked();
+  expect(getSwitchValue('Comments')).toBe(false);
 });
 
 it('restores a toggle that could not be saved', async () => {
@@ -43,7 +49,7 @@ it('restores a toggle that could not be saved', async () => {
 
   await disableComments();
 
-  expect(screen.getByLabelText('Comments')).toBeChecked();
+  expect(getSwitchValue('Comments')).toBe(true);
   expect(screen.getByRole('alert')).toHaveTextContent(/^We can't reach Mateada/);
 });
 

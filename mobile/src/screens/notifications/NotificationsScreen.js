@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationRow } from './NotificationRow';
@@ -12,7 +12,16 @@ import { getPagedItems } from '../../api/pagedQuery';
 import { EmptyState, IconButton, PagedList, Screen, ScreenHeader } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
-/** Clears the badge. The rows keep their unread dots until the list is fetched again. */
+/** The rows that were unread at any time during this visit, which a refetch reports as read. */
+function useNewIds(notifications) {
+  const [newIds, setNewIds] = useState(() => new Set());
+  const addedIds = notifications
+    .filter(({ id, isRead }) => !isRead && !newIds.has(id))
+    .map(({ id }) => id);
+  if (addedIds.length > 0) setNewIds(new Set([...newIds, ...addedIds]));
+  return newIds;
+}
+
 function useReadMarker(notifications) {
   const isFocused = useIsFocused();
   const [markNotificationsRead] = useMarkNotificationsReadMutation();
@@ -26,13 +35,17 @@ function useReadMarker(notifications) {
 function NotificationList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useListNotificationsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
-  useReadMarker(getPagedItems(query.currentData));
+  const query = useListNotificationsInfiniteQuery();
+  const notifications = getPagedItems(query.currentData);
+  const newIds = useNewIds(notifications);
+  useReadMarker(notifications);
   return (
     <PagedList
       isGrouped
       query={query}
-      renderItem={(notification) => <NotificationRow notification={notification} />}
+      renderItem={(notification) => (
+        <NotificationRow notification={notification} isNew={newIds.has(notification.id)} />
+      )}
       emptyState={
         <EmptyState
           artwork="gourd"

@@ -64,12 +64,24 @@ it("opens a comment's post", async () => {
   expect(onNavigate).toHaveBeenCalledWith('PostDetail', { postId: 'review-1' });
 });
 
-it('marks everything up to the newest row as read, and still labels the new rows', async () => {
-  mockApi.onPut('/notifications/read-marker').reply(204);
-
-  await renderNotifications({ isRead: false }, { id: 'older', createdAt: '2027-03-09T15:00:00Z' });
+it('marks everything up to the newest row as read', async () => {
+  await renderNotifications(
+    { isRead: false },
+    { id: 'older', isRead: false, createdAt: '2027-03-09T15:00:00Z' },
+  );
 
   expect(getRequestBodies('put', '/notifications/read-marker')).toEqual([{ readUntil: NOW }]);
+});
+
+it('still labels a row as new after the server reports it as read', async () => {
+  mockApi.onPut('/notifications/read-marker').reply(() => {
+    mockList('/notifications', [buildNotification(), buildNotification({ id: 'older' })]);
+    return [204];
+  });
+
+  await renderNotifications({ isRead: false });
+
+  expect(screen.getAllByText('Thiago started following you')).toHaveLength(2);
   expect(screen.getAllByText(/^New · /)).toHaveLength(1);
 });
 
