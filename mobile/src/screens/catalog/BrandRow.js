@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { PackTile } from '../../components/catalog/Pack';
 import { RatingValue } from '../../components/catalog/Rating';
 import { AppText, Column, ListRow } from '../../components/ui';
+import { getFlagEmoji } from '../../i18n/countries';
 
-/** @param {{brand: import('../../api/schema').BrandResponse}} props */
-export const BrandRow = memo(function BrandRow({ brand }) {
+/** @param {{brand: import('../../api/schema').BrandResponse, showsCountry: boolean}} props */
+export const BrandRow = memo(function BrandRow({ brand, showsCountry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const details = [t('brands.variantCount', { count: brand.variants.length })];
+  if (showsCountry) details.unshift(getFlagEmoji(brand.country));
   if (brand.dominantAxis) details.push(t(`brands.dominantAxis.${brand.dominantAxis}`));
 
   return (
@@ -26,7 +28,9 @@ export const BrandRow = memo(function BrandRow({ brand }) {
           </AppText>
         </Column>
       }
-      onPress={() => navigation.navigate('BrandDetail', { brandId: brand.id })}
+      onPress={() =>
+        navigation.navigate('BrandDetail', { brandId: brand.id, variantId: brand.variants[0].id })
+      }
     />
   );
 });

@@ -2,9 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { BrandListOptions } from './BrandListOptions';
 import { BrandRow } from './BrandRow';
+import { buildBrandSections } from './brandSections';
 import { useListBrandsQuery } from '../../api/catalog';
 import { NoMatchingYerba } from '../../components/catalog/NoMatchingYerba';
+import { RecommendationSection } from '../../components/recommendations/RecommendationSection';
 import {
   Carousel,
   Chip,
@@ -21,13 +24,13 @@ import {
 } from '../../components/ui';
 import { getFlagEmoji } from '../../i18n/countries';
 import { useLocale } from '../../i18n/LocaleProvider';
-import { listCountries, searchBrands } from '../../lib/catalog';
+import { listCountries } from '../../lib/catalog';
 import { spacing } from '../../theme';
 
 function renderBrand({ item, index, section }) {
   return (
     <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-      <BrandRow brand={item} />
+      <BrandRow brand={item} showsCountry={!section.country} />
     </ListGroupItem>
   );
 }
@@ -39,20 +42,26 @@ export function BrandsScreen({ navigation }) {
   const scrollProps = useScrollProps({ onRefresh: brandsQuery.refetch });
   const [searchText, setSearchText] = useState('');
   const [selectedCountry, setSelectedCountry] = useState(null);
+  const [variantStyle, setVariantStyle] = useState(null);
+  const [sortKey, setSortKey] = useState('name');
 
   const brands = brandsQuery.data ?? [];
   const countries = listCountries(brands, formatCountry);
-  const matchingBrands = searchBrands(brands, searchText);
-  const sections = (selectedCountry ? [selectedCountry] : countries)
-    .map((country) => ({
-      key: country,
-      data: matchingBrands.filter((brand) => brand.country === country),
-    }))
-    .filter((section) => section.data.length > 0);
+  const sections = buildBrandSections(brands, {
+    countries: selectedCountry ? [selectedCountry] : countries,
+    searchText,
+    style: variantStyle,
+    sortKey,
+  });
 
   return (
     <Screen>
       <TabHeader title={t('tabs.brands')}>
+        <IconButton
+          icon="bookmark-outline"
+          label={t('wishlist.title')}
+          onPress={() => navigation.navigate('Wishlist')}
+        />
         <IconButton
           icon="git-compare-outline"
           label={t('compare.title')}
@@ -84,13 +93,30 @@ export function BrandsScreen({ navigation }) {
         renderItem={renderBrand}
         renderSectionHeader={({ section }) => (
           <SectionHeader
-            title={formatCountry(section.key)}
+            title={
+              section.country
+                ? formatCountry(section.country)
+                : t(`brandOptions.sortKeys.${sortKey}`)
+            }
             caption={t('brands.brandCount', { count: section.data.length })}
             style={styles.sectionHeader}
           />
         )}
         stickySectionHeadersEnabled={false}
         windowSize={7}
+        ListHeaderComponent={
+          brandsQuery.data && (
+            <Column gap="sm" style={styles.listHeader}>
+              {!searchText && !selectedCountry && <RecommendationSection />}
+              <BrandListOptions
+                sortKey={sortKey}
+                variantStyle={variantStyle}
+                onChangeSortKey={setSortKey}
+                onChangeVariantStyle={setVariantStyle}
+              />
+            </Column>
+          )
+        }
         ListEmptyComponent={
           <View style={styles.sectionHeader}>
             <QueryView query={brandsQuery} skeleton={<RowsSkeleton />}>
@@ -98,6 +124,7 @@ export function BrandsScreen({ navigation }) {
                 <NoMatchingYerba
                   onClear={() => {
                     setSearchText('');
+                    setVariantStyle(null);
                     setSelectedCountry(null);
                   }}
                 />
@@ -112,5 +139,6 @@ export function BrandsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: spacing.lg },
+  listHeader: { paddingTop: spacing.sm },
   sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

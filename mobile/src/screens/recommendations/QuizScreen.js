@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QuizOption } from './QuizOption';
+import { QuizResults } from './QuizResults';
+import {
+  AppText,
+  Column,
+  ProgressBar,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  TextButton,
+} from '../../components/ui';
+
+const QUESTIONS = [
+  { name: 'preparation', options: ['mate', 'terere', 'chimarrao'] },
+  { name: 'strength', options: ['mild', 'medium', 'strong'] },
+  { name: 'flavoring', options: ['plain', 'flavored'] },
+];
+
+export function QuizScreen() {
+  const { t } = useTranslation();
+  const [answers, setAnswers] = useState({});
+  const setAnswer = (name, option) => setAnswers({ ...answers, [name]: option });
+  const clearAnswer = (name) => setAnswer(name, null);
+  const questionIndex = QUESTIONS.findIndex(({ name }) => !answers[name]);
+  const question = QUESTIONS[questionIndex];
+
+  return (
+    <Screen>
+      <ScreenHeader hasCloseButton title={t('quiz.title')} />
+      <ScrollContent key={questionIndex}>
+        {question ? (
+          <>
+            <ProgressBar fraction={(questionIndex + 1) / QUESTIONS.length} />
+            <Column gap="xs">
+              <AppText variant="overline" color="onSurfaceVariant">
+                {t('quiz.progress', { number: questionIndex + 1, total: QUESTIONS.length })}
+              </AppText>
+              <AppText role="heading" variant="title">
+                {t(`quiz.questions.${question.name}`)}
+              </AppText>
+            </Column>
+            {question.options.map((option) => (
+              <QuizOption
+                key={option}
+                option={option}
+                onPress={() => setAnswer(question.name, option)}
+              />
+            ))}
+            {questionIndex > 0 && (
+              <TextButton
+                label={t('quiz.previous')}
+                onPress={() => clearAnswer(QUESTIONS[questionIndex - 1].name)}
+              />
+            )}
+          </>
+        ) : (
+          <QuizResults answers={answers} onClearAnswer={clearAnswer} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

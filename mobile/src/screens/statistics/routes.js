@@ -1,0 +1,5 @@
+import { StatisticsScreen } from './StatisticsScreen';
+
+export const statisticsRoutes = [
+  { name: 'Statistics', component: StatisticsScreen, path: 'statistics' },
+];
