@@ -10,6 +10,7 @@ const DATE_STYLES = {
   longDate: { day: 'numeric', month: 'long', year: 'numeric' },
   dateTime: { day: 'numeric', month: 'long', year: 'numeric', hour: 'numeric', minute: '2-digit' },
   month: { month: 'long' },
+  monthInitial: { month: 'narrow' },
   monthYear: { month: 'short', year: 'numeric' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },

@@ -2,16 +2,20 @@ import { accountRoutes } from '../screens/accounts/routes';
 import { authRoutes } from '../screens/auth/routes';
 import { catalogRoutes } from '../screens/catalog/routes';
 import { checkinRoutes } from '../screens/checkins/routes';
+import { guideRoutes } from '../screens/guide/routes';
 import { mediaRoutes } from '../screens/media/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { postRoutes } from '../screens/posts/routes';
+import { recommendationRoutes } from '../screens/recommendations/routes';
 import { reportRoutes } from '../screens/reports/routes';
 import { reviewRoutes } from '../screens/reviews/routes';
 import { rondaRoutes } from '../screens/rondas/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { statisticsRoutes } from '../screens/statistics/routes';
 import { storeRoutes } from '../screens/stores/routes';
 import { storyRoutes } from '../screens/stories/routes';
 import { userRoutes } from '../screens/users/routes';
+import { wishlistRoutes } from '../screens/wishlist/routes';
 
 /**
  * The screens of the root stack, above the tabs.
@@ -24,14 +28,18 @@ export const STACK_ROUTES = [
   ...authRoutes,
   ...catalogRoutes,
   ...checkinRoutes,
+  ...guideRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
   ...postRoutes,
+  ...recommendationRoutes,
   ...reportRoutes,
   ...reviewRoutes,
   ...rondaRoutes,
   ...settingsRoutes,
+  ...statisticsRoutes,
   ...storeRoutes,
   ...storyRoutes,
   ...userRoutes,
+  ...wishlistRoutes,
 ];

@@ -8,6 +8,8 @@ import { ShareBrandButton } from './ShareBrandButton';
 import { VariantChips } from './VariantChips';
 import { useGetBrandQuery } from '../../api/catalog';
 import { FlavorProfileCard } from '../../components/catalog/FlavorProfileCard';
+import { SimilarVariants } from '../../components/recommendations/SimilarVariants';
+import { TasteMatchCard } from '../../components/recommendations/TasteMatchCard';
 import { LatestReviews } from '../../components/reviews/LatestReviews';
 import { WhereToBuy } from '../../components/stores/WhereToBuy';
 import {
@@ -18,6 +20,7 @@ import {
   ScrollContent,
   Skeleton,
 } from '../../components/ui';
+import { WishlistButton } from '../../components/wishlist/WishlistButton';
 import { useRefresh } from '../../hooks/useRefresh';
 import { addOpacity } from '../../theme';
 
@@ -50,7 +53,10 @@ export function BrandDetailScreen({ navigation, route }) {
 
   return (
     <Screen backdrop={brand && <BrandGradient color={brand.colors[0]} />}>
-      <ScreenHeader>{brand && <ShareBrandButton brand={brand} />}</ScreenHeader>
+      <ScreenHeader>
+        {variant && <WishlistButton variant={variant} />}
+        {brand && <ShareBrandButton brand={brand} />}
+      </ScreenHeader>
       <ScrollContent onRefresh={refreshScreen}>
         <QueryView query={brandQuery} skeleton={<BrandSkeleton />}>
           {() => (
@@ -64,7 +70,9 @@ export function BrandDetailScreen({ navigation, route }) {
                     onSelect={(variantId) => navigation.setParams({ variantId })}
                   />
                   <FlavorProfileCard title={t('brands.flavorProfile')} profile={variant} />
+                  <TasteMatchCard variant={variant} />
                   <WhereToBuy variantId={variant.id} />
+                  <SimilarVariants variantId={variant.id} />
                   <LatestReviews variantId={variant.id} />
                 </>
               )}

@@ -6,19 +6,12 @@ import { useListCheckinsInfiniteQuery } from '../../api/checkins';
 import { useListUserReviewsInfiniteQuery } from '../../api/reviews';
 import { BadgeSection } from '../../components/badges/BadgeSection';
 import { FlavorProfileCard } from '../../components/catalog/FlavorProfileCard';
+import { useBrowseBrandsAction } from '../../components/catalog/useBrowseBrandsAction';
 import { CheckinCalendar } from '../../components/checkins/CheckinCalendar';
 import { PostList } from '../../components/posts/PostList';
+import { StatisticsPreview } from '../../components/statistics/StatisticsPreview';
 import { EmptyState, Notice, ScrollContent } from '../../components/ui';
 import { useRefresh } from '../../hooks/useRefresh';
-
-function useBrowseBrandsAction() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return {
-    label: t('brands.browse'),
-    onPress: () => navigation.navigate('Home', { screen: 'Brands' }, { pop: true }),
-  };
-}
 
 export function OverviewTab({ profile, isOwn, followHint, header }) {
   const { t } = useTranslation();
@@ -35,6 +28,7 @@ export function OverviewTab({ profile, isOwn, followHint, header }) {
       <BadgeSection userId={profile.id} />
       {followHint && <Notice tone="neutral" icon="people-outline" message={followHint} />}
       <CheckinCalendar userId={profile.id} />
+      {isOwn && <StatisticsPreview />}
       <ProfileTotals profile={profile} />
     </ScrollContent>
   );

@@ -7,9 +7,11 @@ import { HistoryTab, OverviewTab, ReviewsTab } from './ProfileTabs';
 import { useGetProfileQuery } from '../../api/users';
 import { Column, QueryView, ScrollContent, SegmentedControl, Skeleton } from '../../components/ui';
 import { FollowButton } from '../../components/users/FollowButton';
+import { Wishlist } from '../../components/wishlist/Wishlist';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 const TABS = { overview: OverviewTab, history: HistoryTab, reviews: ReviewsTab };
+const OWN_TABS = { ...TABS, wishlist: Wishlist };
 
 function ProfileSkeleton({ hasHeader }) {
   return (
@@ -27,7 +29,7 @@ export function ProfileView({ userId, action }) {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const profileQuery = useGetProfileQuery(userId);
-  const [tabName, setTabName] = useState('overview');
+  const [selectedTabName, setSelectedTabName] = useState('overview');
   const isOwn = currentUser?.id === userId;
   const profile = profileQuery.currentData;
 
@@ -40,7 +42,9 @@ export function ProfileView({ userId, action }) {
     );
   }
 
-  const Tab = TABS[tabName];
+  const tabs = isOwn ? OWN_TABS : TABS;
+  const tabName = selectedTabName in tabs ? selectedTabName : 'overview';
+  const Tab = tabs[tabName];
   const header = (
     <>
       <ProfileHeader profile={profile} action={action}>
@@ -49,9 +53,9 @@ export function ProfileView({ userId, action }) {
       <FollowButton user={profile} />
       <SegmentedControl
         label={t('tabs.profile')}
-        options={Object.keys(TABS).map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}
+        options={Object.keys(tabs).map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}
         value={tabName}
-        onChange={setTabName}
+        onChange={setSelectedTabName}
       />
     </>
   );

@@ -110,3 +110,10 @@ it('says when the profile is unavailable', async () => {
 
   expect(screen.getByText("This profile isn't available.")).toBeOnTheScreen();
 });
+
+it('shows neither the wishlist nor the statistics', async () => {
+  await renderProfile();
+
+  expect(screen.getAllByRole('radio')).toHaveLength(3);
+  expect(screen.queryByText('Statistics')).not.toBeOnTheScreen();
+});
