@@ -23,6 +23,8 @@ PUBLIC_ROUTES = {
     "GET /variants/{variant_id}",
     "GET /variants/{variant_id}/axes",
     "GET /variants/{variant_id}/reviews",
+    "GET /variants/{variant_id}/similar",
+    "GET /quiz/suggestions",
     "GET /posts/{post_id}",
     "GET /posts/{post_id}/comments",
     "GET /posts/{post_id}/reactions",

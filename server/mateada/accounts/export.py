@@ -38,7 +38,7 @@ NAME_STATEMENTS = {
 
 
 def is_column_exported(column: Column[Any]) -> bool:
-    if column.references(User.__table__.c.id):
+    if any(foreign_key.column.table.name == "users" for foreign_key in column.foreign_keys):
         return column in COUNTERPART_COLUMNS
     return column.computed is None and column not in OMITTED_COLUMNS
 

@@ -23,6 +23,7 @@ from mateada.rondas.models import Ronda, RondaBan, RondaMember
 from mateada.stores.models import StockAbsence, Store, StoreBrand, StoreConfirmation
 from mateada.stories.models import Story, StoryView
 from mateada.users.models import Block, Follow
+from mateada.wishlist.models import WishlistItem
 
 
 def get_columns(*attributes: InstrumentedAttribute[Any]) -> set[Column[Any]]:
@@ -54,6 +55,7 @@ OWNER_COLUMNS = get_columns(
     StoryView.viewer_id,
     UserBadge.user_id,
     Variant.created_by,
+    WishlistItem.user_id,
 )
 
 # A row is not exported to the user whom this column names.

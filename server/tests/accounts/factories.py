@@ -62,5 +62,6 @@ async def populate_account(factory, user, other_user):
     now = factory.clock.get_time()
     await factory.insert_row(NotificationReadMarker(user_id=user.id, read_until=now))
     await factory.insert_row(MutedNotificationType(user_id=user.id, type="follow"))
+    await client.post("/me/wishlist", json={"variantId": str(variant.id)}, headers=user.headers)
     await put_device_token(client, user)
     await post_code_request(client, user.email)

@@ -34,7 +34,7 @@ async def test_deletion_revokes_session_and_device_token(client, session_factory
 async def test_login_after_deletion_returns_401(client, user):
     await delete_account(client, user)
 
-    assert (await post_login(client, user, user.password)).status_code == 401
+    assert (await post_login(client, user.email, user.password)).status_code == 401
 
 
 async def test_earlier_reset_code_does_not_restore_account(client, sent_emails, user):

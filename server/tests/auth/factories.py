@@ -3,8 +3,8 @@ import re
 NEW_PASSWORD = "yerba sin palo"
 
 
-async def post_login(client, user, password):
-    return await client.post("/auth/login", json={"email": user.email, "password": password})
+async def post_login(client, email, password):
+    return await client.post("/auth/login", json={"email": email, "password": password})
 
 
 async def put_password(client, user, **overrides):

@@ -1,25 +1,22 @@
 from mateada.auth.passwords import hash_password, verify_password
 from mateada.users.models import User
-
-
-async def log_in(client, email, password):
-    return await client.post("/auth/login", json={"email": email, "password": password})
+from tests.auth.factories import post_login
 
 
 async def test_login_ignores_email_case_and_spaces(client, user):
-    response = await log_in(client, f" {user.email.upper()} ", user.password)
+    response = await post_login(client, f" {user.email.upper()} ", user.password)
 
     assert response.json()["user"]["id"] == str(user.id)
 
 
 async def test_login_returns_401_for_wrong_password(client, user):
-    response = await log_in(client, user.email, "wrong password")
+    response = await post_login(client, user.email, "wrong password")
 
     assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
 
 
 async def test_login_returns_401_for_unknown_email(client):
-    response = await log_in(client, "nobody@example.com", "any password")
+    response = await post_login(client, "nobody@example.com", "any password")
 
     assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
 
@@ -27,25 +24,25 @@ async def test_login_returns_401_for_unknown_email(client):
 async def test_login_returns_403_for_suspended_user(client, factory, clock, user):
     await factory.update_row(User, user.id, suspended_at=clock.get_time())
 
-    response = await log_in(client, user.email, user.password)
+    response = await post_login(client, user.email, user.password)
 
     assert (response.status_code, response.json()["code"]) == (403, "account_suspended")
 
 
 async def test_login_returns_429_after_10_failures(client, user):
     for _ in range(10):
-        await log_in(client, user.email, "wrong password")
+        await post_login(client, user.email, "wrong password")
 
-    response = await log_in(client, user.email, user.password)
+    response = await post_login(client, user.email, user.password)
 
     assert response.status_code == 429
 
 
 async def test_successful_logins_do_not_count_as_failures(client, user):
     for _ in range(10):
-        await log_in(client, user.email, user.password)
+        await post_login(client, user.email, user.password)
 
-    response = await log_in(client, user.email, user.password)
+    response = await post_login(client, user.email, user.password)
 
     assert response.status_code == 200
 

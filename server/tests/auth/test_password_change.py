@@ -14,7 +14,9 @@ from tests.auth.factories import (
 async def test_new_password_replaces_old_password(client, user):
     await put_password(client, user)
 
-    responses = [await post_login(client, user, value) for value in (user.password, NEW_PASSWORD)]
+    responses = [
+        await post_login(client, user.email, value) for value in (user.password, NEW_PASSWORD)
+    ]
 
     assert [response.status_code for response in responses] == [401, 200]
 
@@ -26,7 +28,7 @@ async def test_change_keeps_current_session(client, user):
 
 
 async def test_change_revokes_other_sessions(client, user):
-    other_headers = get_session_headers(await post_login(client, user, user.password))
+    other_headers = get_session_headers(await post_login(client, user.email, user.password))
 
     await put_password(client, user)
 
@@ -46,7 +48,7 @@ async def test_login_that_overlaps_change_returns_401(client, user, monkeypatch)
 
     monkeypatch.setattr(service, "verify_password", change_password_during_verification)
 
-    assert (await post_login(client, user, user.password)).status_code == 401
+    assert (await post_login(client, user.email, user.password)).status_code == 401
 
 
 async def test_change_revokes_reset_code(client, sent_emails, user):

@@ -36,7 +36,9 @@ def wrong_code(code):
 async def test_reset_replaces_password(client, user, code):
     await post_reset(client, user, code)
 
-    responses = [await post_login(client, user, value) for value in (user.password, NEW_PASSWORD)]
+    responses = [
+        await post_login(client, user.email, value) for value in (user.password, NEW_PASSWORD)
+    ]
 
     assert [response.status_code for response in responses] == [401, 200]
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
+import { AboutScreen } from './AboutScreen';
 import { mockApi } from '../../../test/mockApi';
 import { pressControl, renderScreen } from '../../../test/render';
-import { AboutScreen } from './AboutScreen';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { getRequestBodies, mockApi } from '../../../test/mockApi';
 import { fillField, pressButton, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../../test/render';
-import { ChangePasswordScreen } from './ChangePasswordScreen';
 
 async function submitNewPassword(newPassword) {
   await renderScreen(ChangePasswordScreen);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { getRequests, mockApi } from '../../../test/mockApi';
 import { fillField, pressButton, renderScreen } from '../../../test/render';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 async function submitPassword(password) {
   const result = await renderScreen(DeleteAccountScreen);

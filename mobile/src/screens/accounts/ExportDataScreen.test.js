@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { ExportDataScreen } from './ExportDataScreen';
 import { mockApi } from '../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../test/render';
-import { ExportDataScreen } from './ExportDataScreen';
 
 beforeEach(() => {
   mockApi.onGet('/me/export').reply(200, { records: {} });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { GuidelinesScreen, PrivacyScreen } from './PolicyScreens';
 import { mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
-import { GuidelinesScreen, PrivacyScreen } from './PolicyScreens';
 
 it.each([
   [GuidelinesScreen, 'Review honestly'],

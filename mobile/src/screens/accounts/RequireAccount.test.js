@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderScreen } from '../../../test/render';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { ExportDataScreen } from './ExportDataScreen';
+import { renderScreen } from '../../../test/render';
 import { sessionExpired } from '../../state/authSlice';
 
 it.each([ChangePasswordScreen, DeleteAccountScreen, ExportDataScreen])(

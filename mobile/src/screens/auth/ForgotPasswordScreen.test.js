@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { getRequests, mockApi } from '../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../test/render';
-import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 
 async function submitEmail(email) {
   const result = await renderScreen(ForgotPasswordScreen, { user: null, params: { email } });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { ResetPasswordScreen } from './ResetPasswordScreen';
 import { buildAccount } from '../../../test/factories';
 import { getRequestBodies, mockApi } from '../../../test/mockApi';
 import { fillField, pressButton, renderScreen } from '../../../test/render';
-import { ResetPasswordScreen } from './ResetPasswordScreen';
 
 const EMAIL = 'lucia@example.com';
 

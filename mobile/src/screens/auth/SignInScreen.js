@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { startSession } from '../../state/sessionThunks';
 import { AuthGreeting } from './AuthGreeting';
 import { useLogInMutation } from '../../api/auth';
 import { EmailField } from '../../components/auth/EmailField';
@@ -9,6 +8,7 @@ import { PasswordField } from '../../components/auth/PasswordField';
 import { Column, FormScreen, Notice, TextButton } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { selectHasSessionExpired } from '../../state/authSlice';
+import { startSession } from '../../state/sessionThunks';
 
 export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();

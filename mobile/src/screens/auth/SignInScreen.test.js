@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { SignInScreen } from './SignInScreen';
 import { buildAccount } from '../../../test/factories';
 import { mockApi } from '../../../test/mockApi';
 import { fillField, pressButton, renderScreen } from '../../../test/render';
-import { SignInScreen } from './SignInScreen';
 
 async function submitCredentials() {
   const result = await renderScreen(SignInScreen, { user: null });

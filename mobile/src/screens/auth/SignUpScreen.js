@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { startSession } from '../../state/sessionThunks';
 import { AuthGreeting } from './AuthGreeting';
 import { AuthLinks } from './AuthLinks';
 import { useSignUpMutation } from '../../api/auth';
@@ -11,6 +10,7 @@ import { PasswordField } from '../../components/auth/PasswordField';
 import { AppText, Column, FormScreen, FormTextField, TextButton } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useLocale } from '../../i18n/LocaleProvider';
+import { startSession } from '../../state/sessionThunks';
 
 export function SignUpScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { SignUpScreen } from './SignUpScreen';
 import { getRequestBodies, mockApi } from '../../../test/mockApi';
 import { fillField, pressButton, renderScreen } from '../../../test/render';
-import { SignUpScreen } from './SignUpScreen';
 
 async function submitSignUp({ email = 'ana@example.com', password = 'yerba con palo' } = {}) {
   await renderScreen(SignUpScreen, { user: null });
