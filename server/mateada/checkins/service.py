@@ -20,6 +20,7 @@ from mateada.rondas.shares import share_post
 from mateada.stores.lookup import get_visible_store
 from mateada.users.lookup import lock_user
 from mateada.visibility.users import USER_ID
+from mateada.wishlist.service import remove_wishlist_item
 
 OWN_CHECKIN_STATEMENT = select(Post.id).where(
     Post.id == bindparam("post_id"), Post.author_id == USER_ID, IS_CHECKIN
@@ -74,6 +75,7 @@ async def insert_checkin(
     }
     if not await db_session.scalar(INSERT_STATEMENT, values):
         raise ConflictError("checkin_id_taken", f"id={body.id} belongs to another post")
+    await remove_wishlist_item(db_session, user_id=author_id, variant_id=variant.id)
     if body.ronda_ids:
         await share_post(
             db_session,

@@ -21,7 +21,7 @@ from mateada.visibility.rondas import is_ronda_visible
 from mateada.visibility.stories import NOW, is_story_unseen, is_story_visible
 from mateada.visibility.users import VIEWER_ID, is_user_visible
 
-MEMBER_PREVIEW_SIZE = 4
+MEMBER_PREVIEW_SIZE = 3
 MAX_NEW_CHECKIN_COUNT = 100
 
 viewer_membership = aliased(RondaMember)

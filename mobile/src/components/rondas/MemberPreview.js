@@ -1,22 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { createThemedStyles, radii } from '../../theme';
-import { AppText, Avatar, Row } from '../ui';
+import { AppText, Row } from '../ui';
+import { AvatarStack } from '../users/AvatarStack';
 
 /** @param {{ronda: import('../../api/schema').RondaResponse}} props */
 export function MemberPreview({ ronda }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Row style={styles.container}>
-      <Row gap="none">
-        {ronda.memberPreview.map((user, index) => (
-          <View key={user.id} style={[styles.avatar, index > 0 && styles.overlapping]}>
-            <Avatar user={user} size={28} />
-          </View>
-        ))}
-      </Row>
+      <AvatarStack users={ronda.memberPreview} />
       <AppText variant="caption" color="onSurfaceVariant">
         {t('rondas.memberCount', { count: ronda.memberCount })}
       </AppText>
@@ -24,8 +17,6 @@ export function MemberPreview({ ronda }) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flexShrink: 1 },
-  avatar: { padding: 2, borderRadius: radii.full, backgroundColor: colors.surface },
-  overlapping: { marginLeft: -10 },
-}));
+});
