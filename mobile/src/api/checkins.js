@@ -1,12 +1,7 @@
 import { baseApi } from './baseApi';
 import { definePagedQuery } from './pagedQuery';
 
-export const {
-  useListCheckinsInfiniteQuery,
-  useGetCalendarQuery,
-  useListRecentVariantsQuery,
-  useCreateCheckinMutation,
-} = baseApi.injectEndpoints({
+export const checkinsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listCheckins: definePagedQuery(build, {
       query: ({ userId, date }) => ({ url: `/users/${userId}/checkins`, params: { date } }),
@@ -22,8 +17,8 @@ export const {
       providesTags: ['Profile'],
     }),
     createCheckin: build.mutation({
-      /** @param {import('./schema').CheckinRequest} data */
-      query: (data) => ({ method: 'POST', url: '/checkins', data }),
+      /** @param {import('./schema').CheckinRequest & {timeout?: number}} argument */
+      query: ({ timeout, ...data }) => ({ method: 'POST', url: '/checkins', data, timeout }),
       invalidatesTags: (_result, error) => {
         if (!error) return ['PostList', 'Profile'];
         return error.code === 'not_ronda_member' ? ['JoinedRondas'] : [];
@@ -31,3 +26,6 @@ export const {
     }),
   }),
 });
+
+export const { useListCheckinsInfiniteQuery, useGetCalendarQuery, useListRecentVariantsQuery } =
+  checkinsApi;

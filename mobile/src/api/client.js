@@ -3,6 +3,8 @@ import axios from 'axios';
 import { sessionExpired } from '../state/authSlice';
 
 const REQUEST_TIMEOUT_MS = 12_000;
+/** For a request that the user waits on, and that has an offline alternative. */
+export const SHORT_TIMEOUT_MS = 5000;
 
 export const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -25,6 +27,11 @@ export function buildResponseError(status, body) {
 /** @returns {ApiError} */
 export function buildTransportError(code) {
   return { status: null, code, fields: [] };
+}
+
+/** @param {ApiError | undefined} error */
+export function isConnectionError(error) {
+  return ['no_connection', 'timeout'].includes(error?.code);
 }
 
 function convertAxiosError(error) {

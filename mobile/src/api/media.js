@@ -5,6 +5,8 @@ import {
   handleSessionExpiry,
 } from './client';
 
+const STALL_TIMEOUT_MS = 30_000;
+
 /**
  * A form's photo or video, as serializable data: a file on the phone, or one on the server.
  *
@@ -26,6 +28,41 @@ function parseBody({ headers, body }) {
   return isJson ? JSON.parse(body) : null;
 }
 
+/** The system can purge the cache directory. The 4xx status marks the error as not retryable. */
+export async function requireLocalFile(localFiles, uri) {
+  if ((await localFiles.getFileSize(uri)) === null) {
+    throw buildResponseError(410, { code: 'file_missing' });
+  }
+}
+
+/** A large file may take any time, so the timeout counts from the last progress event. */
+async function uploadWithStallTimeout(localFiles, uri, { onProgress, signal, ...options }) {
+  const abortController = new AbortController();
+  const abortUpload = () => abortController.abort();
+  let timeoutId = setTimeout(abortUpload, STALL_TIMEOUT_MS);
+  signal?.addEventListener('abort', abortUpload);
+  if (signal?.aborted) abortUpload();
+
+  function handleProgress({ bytesSent, totalBytes }) {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(abortUpload, STALL_TIMEOUT_MS);
+    onProgress?.(bytesSent / totalBytes);
+  }
+
+  try {
+    return await localFiles.uploadFile(uri, {
+      ...options,
+      onProgress: handleProgress,
+      signal: abortController.signal,
+    });
+  } catch {
+    if (signal?.aborted) throw buildTransportError('upload_cancelled');
+    throw buildTransportError(abortController.signal.aborted ? 'timeout' : 'no_connection');
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
+
 /**
  * A thunk that resolves to the attachment's media ID, or to null without one. It uploads only a
  * local file, and rejects with an `ApiError`.
@@ -37,22 +74,15 @@ export function uploadAttachment(attachment, { onProgress, signal } = {}) {
   return async (dispatch, getState, { apiUrl, localFiles }) => {
     if (!attachment?.uri) return attachment?.mediaId ?? null;
     const { token } = getState().auth;
-    // The system can purge the cache directory. The 4xx status marks the error as not retryable.
-    if ((await localFiles.getFileSize(attachment.uri)) === null) {
-      throw buildResponseError(410, { code: 'file_missing' });
-    }
+    await requireLocalFile(localFiles, attachment.uri);
 
-    const response = await localFiles
-      .uploadFile(attachment.uri, {
-        url: `${apiUrl}/media`,
-        fieldName: 'file',
-        headers: buildAuthHeaders(token),
-        onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
-        signal,
-      })
-      .catch(() => {
-        throw buildTransportError(signal?.aborted ? 'upload_cancelled' : 'no_connection');
-      });
+    const response = await uploadWithStallTimeout(localFiles, attachment.uri, {
+      url: `${apiUrl}/media`,
+      fieldName: 'file',
+      headers: buildAuthHeaders(token),
+      onProgress,
+      signal,
+    });
     if (response.status === 201) return parseBody(response).id;
 
     const error = buildResponseError(response.status, parseBody(response));

@@ -1,19 +1,23 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'react-redux';
 
 import { draftDeleted, draftSaved } from '../state/draftsSlice';
 
 /**
  * Saves a react-hook-form's values under `key` while the form is open. Closing the form deletes
- * them, so a draft is restored only after the app was terminated.
+ * them, so a draft is restored only after the app was terminated. `overrides` replace the
+ * restored values.
  */
-export function useDraft({ reset, subscribe }, key) {
+export function useDraft({ reset, subscribe }, key, overrides) {
   const store = useStore();
+  const restoreValues = useEffectEvent((savedValues) =>
+    reset({ ...savedValues, ...overrides }, { keepDefaultValues: true }),
+  );
 
   useEffect(() => {
     if (!key) return;
     const savedValues = store.getState().drafts.valuesByKey[key];
-    if (savedValues) reset(savedValues, { keepDefaultValues: true });
+    if (savedValues) restoreValues(savedValues);
 
     const unsubscribe = subscribe({
       formState: { values: true },
@@ -25,5 +29,5 @@ export function useDraft({ reset, subscribe }, key) {
       unsubscribe();
       store.dispatch(draftDeleted(key));
     };
-  }, [key, reset, store, subscribe]);
+  }, [key, store, subscribe]);
 }

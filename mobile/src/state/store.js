@@ -3,10 +3,13 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { authSlice } from './authSlice';
 import { draftsSlice } from './draftsSlice';
 import { earnedBadgesSlice } from './earnedBadgesSlice';
-import { optimisticValuesSlice } from './optimisticValuesSlice';
 import { feedRevisionSlice } from './feedRevisionSlice';
+import { offlineQueueSlice } from './offlineQueueSlice';
+import { optimisticValuesSlice } from './optimisticValuesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { pushPromptSlice } from './pushPromptSlice';
+import { ResponseCache } from './ResponseCache';
+import { createResponseCacheMiddleware } from './responseCacheMiddleware';
 import { baseApi } from '../api/baseApi';
 
 const combinedReducer = combineSlices(
@@ -14,6 +17,7 @@ const combinedReducer = combineSlices(
   authSlice,
   preferencesSlice,
   draftsSlice,
+  offlineQueueSlice,
   optimisticValuesSlice,
   earnedBadgesSlice,
   feedRevisionSlice,
@@ -28,16 +32,18 @@ export function rootReducer(state, action) {
   return { ...initialState, auth: nextState.auth, preferences: nextState.preferences };
 }
 
-export function createAppStore(services, { reducer = rootReducer, preloadedState } = {}) {
+export function createAppStore(
+  services,
+  { reducer = rootReducer, responseCache = new ResponseCache() } = {},
+) {
   return configureStore({
     reducer,
-    preloadedState,
     middleware: (getDefaultMiddleware) =>
       // The development checks traverse the whole response cache after every action.
       getDefaultMiddleware({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: { ...services, responseCache } },
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(baseApi.middleware, createResponseCacheMiddleware(responseCache)),
   });
 }

@@ -11,6 +11,7 @@ import follows from './follows.json';
 import guide from './guide.json';
 import media from './media.json';
 import notifications from './notifications.json';
+import offline from './offline.json';
 import passwords from './passwords.json';
 import policies from './policies.json';
 import posts from './posts.json';
@@ -40,6 +41,7 @@ export default [
   guide,
   media,
   notifications,
+  offline,
   passwords,
   policies,
   posts,

@@ -4,13 +4,15 @@ import { AxisSliderField } from './AxisSliderField';
 import { OverallRatingField } from './OverallRatingField';
 import inputLimits from '../../api/inputLimits.json';
 import { buildRemoteAttachment } from '../../api/media';
-import { useSaveReviewMutation } from '../../api/reviews';
 import { VariantBanner } from '../../components/catalog/VariantBanner';
 import { PhotoButton } from '../../components/media/PhotoButton';
 import { PhotoPreview } from '../../components/media/PhotoPreview';
-import { Card, FormScreen, FormTextField, useToast } from '../../components/ui';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
+import { Card, FormScreen, FormTextField, Notice } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useMediaUpload } from '../../hooks/useMediaUpload';
+import { usePostSubmission } from '../../hooks/usePostSubmission';
+import { useLocale } from '../../i18n/LocaleProvider';
+import { getReviewFingerprint, getReviewKey } from '../../lib/queuedPosts';
 import { AXIS_NAMES } from '../../lib/ratings';
 
 const NEW_REVIEW = {
@@ -36,29 +38,55 @@ function getFormValues({
   return { overall, smoothness, bitterness, intensity, value, text, photo };
 }
 
-/** @param {{variant: import('../../api/schema').VariantSummary, review: import('../../api/schema').ReviewResponse | null}} props */
-export function ReviewForm({ variant, review }) {
+/**
+ * @param {object} props
+ * @param {import('../../api/schema').VariantSummary} props.variant
+ * @param {import('../../api/schema').ReviewResponse | null} [props.review]
+ * @param {boolean} [props.mayBeStale] The server may hold a newer review than `review`.
+ * @param {import('../../state/offlineQueueSlice').QueuedPost} [props.queuedPost] Replaces `review`.
+ */
+export function ReviewForm({ variant, review, mayBeStale = false, queuedPost }) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
-  const [saveReview] = useSaveReviewMutation();
-  const upload = useMediaUpload();
+  const { formatError } = useLocale();
+  const { submitPost, upload } = usePostSubmission();
+  const key = getReviewKey(variant.id);
+  const isEdit = Boolean(queuedPost ?? review);
+
+  function postReview(values) {
+    const { photo, ...fields } = values;
+    const request = { ...fields, variantId: variant.id };
+    const knownFingerprints = [
+      ...(queuedPost?.knownFingerprints ?? []),
+      ...[review, values].filter(Boolean).map(getReviewFingerprint),
+    ];
+    return submitPost(
+      { key, type: 'review', request, variant, photo, knownFingerprints },
+      // The queue checks for a conflicting review before it sends.
+      { successMessage: t('reviews.saved'), requiresQueue: mayBeStale },
+    );
+  }
+
   const form = useApiForm({
-    defaultValues: getFormValues(review ?? NEW_REVIEW),
-    draftKey: `review:${variant.id}`,
+    defaultValues: queuedPost
+      ? { ...getFormValues(queuedPost.request), photo: queuedPost.photo }
+      : getFormValues(review ?? NEW_REVIEW),
+    draftKey: key,
     inlineErrorFields: ['text'],
-    onSubmit: async ({ photo, ...values }) => {
-      const mediaId = await upload.uploadFile(photo);
-      await saveReview({ ...values, mediaId, variantId: variant.id }).unwrap();
-      showToast(t('reviews.saved'));
-    },
+    onSubmit: postReview,
   });
 
   return (
     <FormScreen
-      title={review ? t('reviews.edit') : t('reviews.write')}
+      title={isEdit ? t('reviews.edit') : t('reviews.write')}
       form={form}
-      submitLabel={review ? t('common.saveChanges') : t('reviews.post')}
+      submitLabel={isEdit ? t('common.saveChanges') : t('reviews.post')}
     >
+      {queuedPost?.refusal && <Notice tone="warning" message={formatError(queuedPost.refusal)} />}
+      {mayBeStale ? (
+        <Notice tone="warning" icon="cloud-offline-outline" message={t('offline.staleReview')} />
+      ) : (
+        <OfflineBanner message={t('offline.formBanner')} />
+      )}
       <VariantBanner variant={variant} />
       <OverallRatingField control={form.control} />
       <Card>

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useLogOutMutation } from '../../api/auth';
 import { Button, useActionSheet, useToast } from '../../components/ui';
+import { selectQueuedPosts } from '../../state/offlineQueueSlice';
 import { endSession } from '../../state/sessionThunks';
 
 export function SignOutButton() {
@@ -11,6 +12,7 @@ export function SignOutButton() {
   const { confirmAction } = useActionSheet();
   const { showToast } = useToast();
   const [logOut, { isLoading }] = useLogOutMutation();
+  const queuedCount = useSelector(selectQueuedPosts).length;
 
   async function signOut() {
     const { error } = await logOut();
@@ -21,8 +23,11 @@ export function SignOutButton() {
   function confirmSignOut() {
     confirmAction({
       title: t('settings.signOutTitle'),
-      message: t('settings.signOutMessage'),
-      confirmLabel: t('settings.signOut'),
+      message:
+        queuedCount > 0
+          ? t('offline.signOutWarning', { count: queuedCount })
+          : t('settings.signOutMessage'),
+      confirmLabel: queuedCount > 0 ? t('offline.discardAndSignOut') : t('settings.signOut'),
       onConfirm: signOut,
     });
   }
