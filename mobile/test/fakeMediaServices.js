@@ -5,6 +5,11 @@ export function buildUploadResponse(status, body) {
 /** Picks a photo, and uploads any file as `media-1`. */
 export function createFakeMediaServices() {
   return {
+    documentFiles: {
+      getUri: (path) => `file:///documents/${path}`,
+      copyFile: jest.fn(async () => {}),
+      deleteDirectory: jest.fn(),
+    },
     localFiles: {
       getFileSize: jest.fn(async () => 300_000),
       uploadFile: jest.fn(async () =>

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
 import { AccessibilityInfo } from 'react-native';
@@ -9,7 +10,8 @@ configure({ asyncUtilTimeout: 3000 });
 
 let consoleMessages;
 
-beforeEach(() => {
+beforeEach(async () => {
+  await AsyncStorage.clear();
   jest.useFakeTimers({ now: new Date(NOW) });
   jest.clearAllMocks();
   mockApi.reset();

@@ -1,3 +1,4 @@
+import { documentFiles } from './documentFiles';
 import { localFiles } from './localFiles';
 import { location } from './location';
 import { MapView } from './MapView';
@@ -14,6 +15,7 @@ export function createBrowserServices(apiUrl) {
   return {
     apiUrl,
     connection: createConnection(apiUrl),
+    documentFiles,
     localFiles,
     location,
     MapView,

@@ -12,15 +12,22 @@ import { useLocale } from '../i18n/LocaleProvider';
  * @param {(values: object) => Promise<unknown>} options.onSubmit Rejects with an `ApiError`.
  * @param {string[]} [options.inlineErrorFields] Fields that show the server's errors themselves.
  * @param {string} [options.draftKey] Keeps the values across a restart. Never for passwords.
+ * @param {object} [options.draftOverrides] Values that a restored draft must not replace.
  */
-export function useApiForm({ defaultValues, onSubmit, inlineErrorFields = [], draftKey }) {
+export function useApiForm({
+  defaultValues,
+  onSubmit,
+  inlineErrorFields = [],
+  draftKey,
+  draftOverrides,
+}) {
   const { formatError } = useLocale();
   const form = useForm({ defaultValues });
   const [submitError, setSubmitError] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
   // State would update too late for the second tap of a double tap.
   const isLockedRef = useRef(false);
-  useDraft(form, draftKey);
+  useDraft(form, draftKey, draftOverrides);
 
   async function sendValues(values) {
     if (isLockedRef.current) return;
@@ -42,6 +49,7 @@ export function useApiForm({ defaultValues, onSubmit, inlineErrorFields = [], dr
     control: form.control,
     getValues: form.getValues,
     setValue: form.setValue,
+    resetField: form.resetField,
     setFocus: form.setFocus,
     isDirty: form.formState.isDirty,
     isSubmitting: form.formState.isSubmitting,

@@ -5,6 +5,8 @@ import { useSelector } from 'react-redux';
 import { useBadgeCelebration } from '../components/badges/useBadgeCelebration';
 import { usePushNotifications } from '../components/notifications/usePushNotifications';
 import { useAccountSync } from '../hooks/useAccountSync';
+import { useOfflineData } from '../hooks/useOfflineData';
+import { useQueueReplay } from '../hooks/useQueueReplay';
 import { useServerEvents } from '../hooks/useServerEvents';
 import { selectHasSessionExpired } from '../state/authSlice';
 
@@ -21,6 +23,8 @@ export function useSessionEffects() {
   useExpiredSessionRedirect();
   useAccountSync();
   useBadgeCelebration();
+  useOfflineData();
+  useQueueReplay();
   useServerEvents();
   usePushNotifications();
 }

@@ -1,4 +1,5 @@
 import { createConnection } from './connection';
+import { documentFiles } from './documentFiles';
 import { localFiles } from './localFiles';
 import { location } from './location';
 import { MapView } from './MapView';
@@ -14,6 +15,7 @@ export function createDeviceServices(apiUrl) {
   return {
     apiUrl,
     connection: createConnection(apiUrl),
+    documentFiles,
     localFiles,
     location,
     MapView,

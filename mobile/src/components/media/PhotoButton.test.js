@@ -154,7 +154,7 @@ describe('submitting', () => {
   });
 
   it('keeps the text and the photo for Retry after a failed upload', async () => {
-    services.localFiles.uploadFile.mockRejectedValueOnce(new Error('Connection lost'));
+    services.localFiles.uploadFile.mockResolvedValueOnce(buildUploadResponse(500, {}));
     await renderReviewForm();
     await fillField('Your review', 'Smoky.');
     await addPhoto();

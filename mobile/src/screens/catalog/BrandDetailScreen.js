@@ -8,6 +8,8 @@ import { ShareBrandButton } from './ShareBrandButton';
 import { VariantChips } from './VariantChips';
 import { useGetBrandQuery } from '../../api/catalog';
 import { FlavorProfileCard } from '../../components/catalog/FlavorProfileCard';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
+import { QueuedPosts } from '../../components/offline/QueuedPosts';
 import { SimilarVariants } from '../../components/recommendations/SimilarVariants';
 import { TasteMatchCard } from '../../components/recommendations/TasteMatchCard';
 import { LatestReviews } from '../../components/reviews/LatestReviews';
@@ -61,6 +63,7 @@ export function BrandDetailScreen({ navigation, route }) {
         <QueryView query={brandQuery} skeleton={<BrandSkeleton />}>
           {() => (
             <>
+              <OfflineBanner />
               <BrandOverview brand={brand} variant={variant} />
               {variant && (
                 <>
@@ -69,6 +72,7 @@ export function BrandDetailScreen({ navigation, route }) {
                     selectedId={variant.id}
                     onSelect={(variantId) => navigation.setParams({ variantId })}
                   />
+                  <QueuedPosts variantId={variant.id} />
                   <FlavorProfileCard title={t('brands.flavorProfile')} profile={variant} />
                   <TasteMatchCard variant={variant} />
                   <WhereToBuy variantId={variant.id} />

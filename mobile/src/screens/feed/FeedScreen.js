@@ -9,6 +9,8 @@ import {
   FloatingCheckinButton,
 } from '../../components/checkins/FloatingCheckinButton';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
+import { QueuedPosts } from '../../components/offline/QueuedPosts';
 import { LivePostList } from '../../components/posts/LivePostList';
 import { StoryList } from '../../components/stories/StoryList';
 import { EmptyState, Screen, ScrollContent, TabHeader } from '../../components/ui';
@@ -37,6 +39,7 @@ function EmptyFeed() {
 }
 
 function Feed() {
+  const { t } = useTranslation();
   const feedQuery = useListFeedInfiniteQuery();
   const refreshFeed = useRefresh(['PostList', 'StoryList']);
   return (
@@ -44,7 +47,13 @@ function Feed() {
       <LivePostList
         url="/feed"
         query={feedQuery}
-        header={<StoryList />}
+        header={
+          <>
+            <OfflineBanner message={t('offline.feedBanner')} />
+            <StoryList />
+            <QueuedPosts />
+          </>
+        }
         onRefresh={refreshFeed}
         emptyState={<EmptyFeed />}
         bottomClearance={CHECKIN_BUTTON_CLEARANCE}

@@ -1,10 +1,14 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { FollowCounts } from './FollowCounts';
 import { ProfileHeader, ProfileHeaderSkeleton } from './ProfileHeader';
 import { HistoryTab, OverviewTab, ReviewsTab } from './ProfileTabs';
+import { prefetchProfile } from '../../api/prefetch';
 import { useGetProfileQuery } from '../../api/users';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
+import { QueuedPosts } from '../../components/offline/QueuedPosts';
 import { Column, QueryView, ScrollContent, SegmentedControl, Skeleton } from '../../components/ui';
 import { FollowButton } from '../../components/users/FollowButton';
 import { Wishlist } from '../../components/wishlist/Wishlist';
@@ -27,16 +31,22 @@ function ProfileSkeleton({ hasHeader }) {
 /** `action` is the control beside the name. */
 export function ProfileView({ userId, action }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const currentUser = useCurrentUser();
   const profileQuery = useGetProfileQuery(userId);
   const [selectedTabName, setSelectedTabName] = useState('overview');
   const isOwn = currentUser?.id === userId;
   const profile = profileQuery.currentData;
 
+  useEffect(() => {
+    dispatch(prefetchProfile(userId));
+  }, [dispatch, userId]);
+
   if (!profile || profileQuery.error?.status === 404) {
     return (
       <ScrollContent>
         {isOwn && <ProfileHeader profile={currentUser} action={action} />}
+        {isOwn && <QueuedPosts />}
         <QueryView query={profileQuery} skeleton={<ProfileSkeleton hasHeader={!isOwn} />} />
       </ScrollContent>
     );
@@ -51,6 +61,8 @@ export function ProfileView({ userId, action }) {
         <FollowCounts profile={profile} />
       </ProfileHeader>
       <FollowButton user={profile} />
+      <OfflineBanner />
+      {isOwn && <QueuedPosts />}
       <SegmentedControl
         label={t('tabs.profile')}
         options={Object.keys(tabs).map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}
