@@ -52,6 +52,7 @@ export function MapView({
 }) {
   const { colors, scheme, isMotionReduced } = useTheme();
   const mapRef = useRef(null);
+  const [nativeInitialRegion] = useState(() => convertRegion(initialRegion));
   const [isReady, setIsReady] = useState(false);
   // Android ignores camera moves before the map is ready.
   const pendingRegionRef = useRef(null);
@@ -90,7 +91,7 @@ export function MapView({
       <NativeMapView
         ref={mapRef}
         style={StyleSheet.absoluteFill}
-        initialRegion={convertRegion(initialRegion)}
+        initialRegion={nativeInitialRegion}
         mapPadding={isReady ? { top: 0, right: 0, bottom: 0, left: 0, ...padding } : undefined}
         userInterfaceStyle={scheme}
         showsUserLocation={Boolean(userPosition)}

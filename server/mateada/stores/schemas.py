@@ -2,7 +2,8 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, ConfigDict, Field
+from pydantic import AfterValidator, ConfigDict, Field, SkipValidation
+from typing_extensions import TypedDict
 
 from mateada.catalog.schemas import VariantSummary
 from mateada.core.pagination import Page
@@ -18,7 +19,7 @@ Longitude = Annotated[float, Field(ge=-180, le=180)]
 Website = Annotated[UserText, Field(max_length=300), AfterValidator(normalize_website)]
 
 
-class OpeningInterval(Schema):
+class OpeningInterval(TypedDict):
     """`close` is exclusive, and on the next day when it is not after `open`."""
 
     open: Annotated[str, Field(pattern=f"^{TIME_PATTERN}$")]
@@ -97,7 +98,8 @@ class StoreSummary(Schema):
     city_name: str | None
     time_zone: str | None
     website: str | None
-    hours: WeeklyHours | None
+    # A stored `WeeklyHours`. Validating it again for each result would dominate a search.
+    hours: SkipValidation[dict[str, list[OpeningInterval]] | None]
     last_confirmed_at: datetime
 
 

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
-import { Platform } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { AddStoreScreen } from './AddStoreScreen';
 import { buildBrand } from '../../../../test/factories';

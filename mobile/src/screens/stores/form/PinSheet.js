@@ -12,7 +12,7 @@ import { radii, spacing } from '../../../theme';
 const CITY_WIDTH_KM = 5;
 const STREET_WIDTH_KM = 0.4;
 // The map reports a slightly different center after its first layout.
-const MIN_MOVE_KM = 0.02;
+const MIN_MOVE_KM = 0.1;
 
 /** The pin stays in the middle while the user moves the map under it. */
 export function PinSheet({ storeType, center, initialPin, onSelect }) {
