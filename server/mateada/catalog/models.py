@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -29,7 +30,11 @@ class CatalogEntry(Base):
     search_name: Mapped[str] = mapped_column(Computed("normalize_text(name)", persisted=True))
     status: Mapped[CatalogStatus]
     hidden: Mapped[bool] = mapped_column(server_default="false")
-    created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    created_by: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    # NULL in the bundled catalog.
+    created_at: Mapped[datetime | None]
 
 
 class Brand(CatalogEntry):

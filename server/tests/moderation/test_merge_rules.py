@@ -1,0 +1,59 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+
+from mateada.core.database import Base
+from mateada.moderation.merge_references import MERGE_REFERENCES
+
+
+@pytest.mark.parametrize("target_type", ["store", "brand", "variant"])
+def test_merge_covers_every_foreign_key(target_type):
+    referring_columns = {
+        str(foreign_key.parent)
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table.name == f"{target_type}s"
+    }
+
+    moved_columns = {
+        str(reference.column.expression) for reference in MERGE_REFERENCES[target_type]
+    }
+
+    assert moved_columns - {"reports.target_id"} == referring_columns
+
+
+async def test_id_resolves_after_two_merges(client, factory, moderation):
+    first, second, third = [await factory.create_variant() for _ in range(3)]
+
+    await moderation.apply_merge("variant", first.id, second.id)
+    await moderation.apply_merge("variant", second.id, third.id)
+
+    assert (await client.get(f"/variants/{first.id}")).json()["id"] == str(third.id)
+
+
+async def test_concurrent_opposite_merges_apply_once(factory, moderation, variant):
+    other_variant = await factory.create_variant()
+
+    responses = await asyncio.gather(
+        moderation.post_merge("variant", variant.id, other_variant.id),
+        moderation.post_merge("variant", other_variant.id, variant.id),
+    )
+
+    assert sorted(response.status_code for response in responses) == [204, 409]
+
+
+async def test_merge_into_hidden_entry_returns_409(factory, moderation, variant):
+    hidden_variant = await factory.create_variant(hidden=True)
+
+    response = await moderation.post_merge("variant", variant.id, hidden_variant.id)
+
+    assert (response.status_code, response.json()["code"]) == (409, "merge_survivor_hidden")
+
+
+async def test_merge_into_other_type_returns_404(moderation, variant):
+    assert (await moderation.post_merge("variant", variant.id, variant.brand_id)).status_code == 404
+
+
+async def test_merge_of_users_returns_422(moderation):
+    assert (await moderation.post_merge("user", uuid4(), uuid4())).status_code == 422
