@@ -9,6 +9,7 @@ from mateada.core.health import router as health_router
 from mateada.feed.router import router as feed_router
 from mateada.follows.router import router as follows_router
 from mateada.media.router import router as media_router
+from mateada.moderation.router import router as moderation_router
 from mateada.notifications.router import router as notifications_router
 from mateada.posts.router import router as posts_router
 from mateada.reactions.router import router as reactions_router
@@ -51,4 +52,5 @@ ROUTERS = [
     wishlist_router,
     recommendations_router,
     statistics_router,
+    moderation_router,
 ]

@@ -6,6 +6,7 @@ FEATURE_ORDER = [
     "core",
     "visibility",
     "auth",
+    "action_log",
     "geocoding",
     "catalog",
     "media",

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.community import create_demo_community
 from dev.demo.context import DemoContext
+from dev.demo.moderation import create_demo_moderation
 from dev.demo.notifications import create_demo_notifications
 from dev.demo.photos import create_demo_photos
 from dev.demo.posts import create_demo_posts
@@ -30,5 +31,6 @@ async def load_demo_data(db_session: AsyncSession, *, settings: Settings) -> boo
         await create_demo_community(context)
         await create_demo_rondas(context)
         await create_demo_notifications(context)
+        await create_demo_moderation(context)
     await replace_demo_stories(context)
     return await db_session.get(User, DEMO_USERS[0].id) is not None

@@ -13,6 +13,8 @@ OPEN_PREDICATE = "status = 'open'"
 class TargetType(StrEnum):
     STORE = auto()
     BRAND = auto()
+    # Moderators act on variants. Users report a variant through its brand.
+    VARIANT = auto()
     REVIEW = auto()
     CHECKIN = auto()
     COMMENT = auto()

@@ -36,7 +36,7 @@ async def create_report(
         select(target.id_column).where(
             target.id_column == resolve_id(body.target_id), target.is_visible
         ),
-        {"viewer_id": reporter_id},
+        {"viewer_id": reporter_id, "now": now},
     )
     if target_id is None:
         raise NotFoundError("report_target_not_found", f"targetId={body.target_id} not found")

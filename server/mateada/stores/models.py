@@ -46,6 +46,7 @@ class Store(Base):
         CheckConstraint("type <> 'online' OR website IS NOT NULL", name="online_website"),
         Index(None, "lat", "lng", postgresql_where=LISTED_PREDICATE),
         Index(None, "city_id", postgresql_where=LISTED_PREDICATE),
+        Index(None, "status", "created_at", "id", postgresql_where="status <> 'active'"),
         Index(None, "website_key", postgresql_where="type = 'online'"),
         Index(
             None,

@@ -43,18 +43,23 @@ async def update_store(
     db_session: DatabaseSession,
     geocoder: AppGeocoder,
     user: CurrentUser,
+    now: CurrentTime,
 ) -> StoreResponse:
     return await service.update_store(
-        db_session, geocoder, store_id=store_id, body=body, user_id=user.id
+        db_session, geocoder, store_id=store_id, body=body, editor=user, now=now
     )
 
 
 @router.put("/stores/{store_id}/hours", responses=declare_errors(403))
 async def set_store_hours(
-    store_id: UUID, body: HoursRequest, db_session: DatabaseSession, user: CurrentUser
+    store_id: UUID,
+    body: HoursRequest,
+    db_session: DatabaseSession,
+    user: CurrentUser,
+    now: CurrentTime,
 ) -> StoreResponse:
     return await service.set_store_hours(
-        db_session, store_id=store_id, hours=body.hours, user_id=user.id
+        db_session, store_id=store_id, hours=body.hours, editor=user, now=now
     )
 
 

@@ -8,8 +8,11 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mateada.action_log.service import log_moderator_edit
+from mateada.auth.sessions import AuthenticatedUser
 from mateada.core.errors import ConflictError, ForbiddenError, RateLimitError
 from mateada.geocoding.geocoder import Geocoder
+from mateada.reports.models import TargetType
 from mateada.stores.detail import (
     CONFIRMATION_COUNT,
     IS_PENDING,
@@ -98,24 +101,54 @@ async def update_store(
     *,
     store_id: UUID,
     body: StoreUpdateRequest,
-    user_id: UUID,
+    editor: AuthenticatedUser,
+    now: datetime,
 ) -> StoreResponse:
     values = await build_store_values(geocoder, body)
-    store = await lock_store(db_session, store_id=store_id, viewer_id=user_id)
-    await require_editor(db_session, store_id=store.id, user_id=user_id)
+    store = await lock_store(db_session, store_id=store_id, viewer_id=editor.id)
+    await require_editor(db_session, store_id=store.id, user_id=editor.id)
     await db_session.execute(update(Store).where(Store.id == store.id).values(values))
-    return await get_store(db_session, store_id=store.id, viewer_id=user_id)
+    log_moderator_edit(
+        db_session,
+        TargetType.STORE,
+        target_id=store.id,
+        target_name=store.name,
+        editor=editor,
+        now=now,
+    )
+    return await get_store(db_session, store_id=store.id, viewer_id=editor.id)
 
 
 async def set_store_hours(
-    db_session: AsyncSession, *, store_id: UUID, hours: WeeklyHours, user_id: UUID
+    db_session: AsyncSession,
+    *,
+    store_id: UUID,
+    hours: WeeklyHours,
+    editor: AuthenticatedUser,
+    now: datetime,
 ) -> StoreResponse:
     """Anyone can add hours to a store that has none."""
-    store = await lock_store(db_session, store_id=store_id, viewer_id=user_id)
+    store = await lock_store(db_session, store_id=store_id, viewer_id=editor.id)
     if store.hours:
-        await require_editor(db_session, store_id=store.id, user_id=user_id)
+        await require_editor(db_session, store_id=store.id, user_id=editor.id)
     store.hours = serialize_hours(hours)
-    return await get_store(db_session, store_id=store.id, viewer_id=user_id)
+    log_moderator_edit(
+        db_session,
+        TargetType.STORE,
+        target_id=store.id,
+        target_name=store.name,
+        editor=editor,
+        now=now,
+    )
+    return await get_store(db_session, store_id=store.id, viewer_id=editor.id)
+
+
+async def activate_confirmed_store(db_session: AsyncSession, store_id: UUID) -> None:
+    await db_session.execute(
+        update(Store)
+        .where(Store.id == store_id, IS_PENDING, CONFIRMATION_COUNT >= REQUIRED_CONFIRMATION_COUNT)
+        .values(status=StoreStatus.ACTIVE)
+    )
 
 
 async def confirm_store(
@@ -126,9 +159,5 @@ async def confirm_store(
         raise ConflictError("store_closed", f"store_id={store.id} is closed")
     store.last_confirmed_at = now
     await db_session.merge(StoreConfirmation(store_id=store.id, user_id=user_id, confirmed_at=now))
-    await db_session.execute(
-        update(Store)
-        .where(Store.id == store.id, IS_PENDING, CONFIRMATION_COUNT >= REQUIRED_CONFIRMATION_COUNT)
-        .values(status=StoreStatus.ACTIVE)
-    )
+    await activate_confirmed_store(db_session, store.id)
     return await get_store(db_session, store_id=store.id, viewer_id=user_id)

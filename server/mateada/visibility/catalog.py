@@ -2,7 +2,7 @@ from sqlalchemy import ColumnElement, and_, or_
 
 from mateada.catalog.models import CatalogEntry, CatalogStatus
 from mateada.visibility.moderation import passes_moderation
-from mateada.visibility.users import UserId
+from mateada.visibility.users import UserId, is_moderator
 
 
 def is_entry_visible(entry: type[CatalogEntry], viewer_id: UserId) -> ColumnElement[bool]:
@@ -16,3 +16,8 @@ def is_entry_listed(entry: type[CatalogEntry], viewer_id: UserId) -> ColumnEleme
     return and_(
         is_entry_visible(entry, viewer_id), or_(entry.status == CatalogStatus.ACTIVE, is_author)
     )
+
+
+def can_edit_entry(entry: type[CatalogEntry], viewer_id: UserId) -> ColumnElement[bool]:
+    is_own_pending = and_(entry.status == CatalogStatus.PENDING, entry.created_by == viewer_id)
+    return or_(is_moderator(viewer_id), is_own_pending).is_(True)

@@ -24,6 +24,10 @@ def is_user_active(user_id: UserId) -> ColumnElement[bool]:
     return ~exists().where(user.id == user_id, ~user.is_active).correlate_except(user)
 
 
+def is_user_deleted(user_id: UserId) -> ColumnElement[bool]:
+    return exists().where(user.id == user_id, user.deleted_at.is_not(None)).correlate_except(user)
+
+
 def is_moderator(user_id: UserId) -> ColumnElement[bool]:
     return exists().where(user.id == user_id, user.is_moderator).correlate_except(user)
 

@@ -121,11 +121,13 @@ def upgrade() -> None:
         sa.Column("status", sa.Enum("pending", "active", name="catalogstatus"), nullable=False),
         sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["created_by"], ["users.id"], name=op.f("fk_brands_created_by"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_brands")),
     )
+    op.create_index(op.f("ix_brands_created_by"), "brands", ["created_by"], unique=False)
     op.create_table(
         "follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
@@ -160,6 +162,79 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "approve",
+                "reopen",
+                "unhide",
+                "reinstate",
+                "dismiss",
+                "hide",
+                "suspend",
+                "edit",
+                "merge",
+                name="actiontype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "store",
+                "brand",
+                "variant",
+                "review",
+                "checkin",
+                "comment",
+                "story",
+                "ronda",
+                "user",
+                name="targettype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_name", sa.Text(), nullable=False),
+        sa.Column("survivor_name", sa.Text(), nullable=True),
+        sa.Column("affected_user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["affected_user_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_affected_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_affected_user_id"),
+        "moderation_actions",
+        ["affected_user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at_id"),
+        "moderation_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_moderator_id"),
+        "moderation_actions",
+        ["moderator_id"],
+        unique=False,
+    )
     op.create_table(
         "muted_notification_types",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -207,19 +282,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
         sa.Column(
-            "target_type",
-            sa.Enum(
-                "store",
-                "brand",
-                "review",
-                "checkin",
-                "comment",
-                "story",
-                "ronda",
-                "user",
-                name="targettype",
-            ),
-            nullable=False,
+            "target_type", postgresql.ENUM(name="targettype", create_type=False), nullable=False
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -385,6 +448,13 @@ def upgrade() -> None:
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
     op.create_index(
+        op.f("ix_stores_status_created_at_id"),
+        "stores",
+        ["status", "created_at", "id"],
+        unique=False,
+        postgresql_where="status <> 'active'",
+    )
+    op.create_index(
         op.f("ix_stores_website_key"),
         "stores",
         ["website_key"],
@@ -537,6 +607,7 @@ def upgrade() -> None:
         ),
         sa.Column("hidden", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_variants_brand_id")),
         sa.ForeignKeyConstraint(
             ["created_by"], ["users.id"], name=op.f("fk_variants_created_by"), ondelete="SET NULL"
@@ -544,6 +615,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_variants")),
     )
     op.create_index(op.f("ix_variants_brand_id"), "variants", ["brand_id"], unique=False)
+    op.create_index(op.f("ix_variants_created_by"), "variants", ["created_by"], unique=False)
     op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
