@@ -25,7 +25,7 @@ def create_api() -> FastAPI:
         title="Mateada",
         version="1.0.0",
         lifespan=lifespan,
-        responses=declare_errors(422),
+        responses=declare_errors(409, 422, 503),
         generate_unique_id_function=lambda route: route.name,
         # Both pages load scripts from a third party.
         docs_url=None,

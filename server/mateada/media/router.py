@@ -58,4 +58,9 @@ async def download_media(
     file = await get_media_file(
         db_session, media_id=media_id, size=size, viewer_id=viewer_id, settings=settings, now=now
     )
-    return FileResponse(file.path, media_type=file.content_type, headers=DOWNLOAD_HEADERS)
+    return FileResponse(
+        file.path,
+        media_type=file.content_type,
+        headers=DOWNLOAD_HEADERS,
+        stat_result=file.stat_result,
+    )

@@ -1,9 +1,10 @@
 """The files under MEDIA_DIRECTORY, at `<owner ID>/<media ID>/<size>`."""
 
 import asyncio
+import logging
 import shutil
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager, suppress
 from datetime import datetime
 from pathlib import Path
 from uuid import UUID
@@ -11,6 +12,22 @@ from uuid import UUID
 import aiofiles.os
 
 from mateada.core.config import Settings
+from mateada.core.error_log import describe_error
+from mateada.core.errors import ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
+
+
+@contextmanager
+def translate_storage_errors() -> Iterator[None]:
+    """Must not enclose database access, which raises OSError too."""
+    try:
+        yield
+    except OSError as error:
+        logger.error("MEDIA_DIRECTORY is unavailable: %s", describe_error(error))
+        raise ServiceUnavailableError(
+            "storage_unavailable", "media storage is full, read-only or unreachable"
+        ) from error
 
 
 def get_media_directory(settings: Settings, *, owner_id: UUID, media_id: UUID) -> Path:
@@ -25,18 +42,20 @@ def get_staging_directory(settings: Settings) -> Path:
 async def stage_files(settings: Settings, *, owner_id: UUID, media_id: UUID) -> AsyncIterator[Path]:
     """Yields an empty directory. One rename publishes it; an exception deletes it."""
     directory = get_staging_directory(settings) / str(media_id)
-    await aiofiles.os.makedirs(directory)
+    with translate_storage_errors():
+        await aiofiles.os.makedirs(directory)
     try:
         yield directory
         destination = get_media_directory(settings, owner_id=owner_id, media_id=media_id)
-        await aiofiles.os.makedirs(destination.parent, exist_ok=True)
-        await aiofiles.os.rename(directory, destination)
+        with translate_storage_errors():
+            await aiofiles.os.makedirs(destination.parent, exist_ok=True)
+            await aiofiles.os.rename(directory, destination)
     finally:
         await delete_directory(directory)
 
 
 async def delete_directory(directory: Path) -> None:
-    with suppress(FileNotFoundError):
+    with translate_storage_errors(), suppress(FileNotFoundError):
         await asyncio.to_thread(shutil.rmtree, directory)
 
 

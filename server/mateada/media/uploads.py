@@ -12,7 +12,7 @@ from mateada.core.config import Settings
 from mateada.core.rate_limits import RateLimit
 from mateada.media.models import JPEG_CONTENT_TYPE, Media, MediaType
 from mateada.media.photos import convert_photo
-from mateada.media.storage import stage_files
+from mateada.media.storage import stage_files, translate_storage_errors
 from mateada.media.validation import MEGABYTE, detect_media_type, validate_file_size
 from mateada.media.videos import VideoProperties, convert_video
 
@@ -28,10 +28,11 @@ async def store_media(
     media_id = uuid4()
     async with stage_files(settings, owner_id=owner_id, media_id=media_id) as directory:
         source_path = directory / "source"
-        await copy_to_path(source, source_path)
-        video = await asyncio.get_running_loop().run_in_executor(
-            CONVERSION_EXECUTOR, convert_file, source_path
-        )
+        with translate_storage_errors():
+            await copy_to_path(source, source_path)
+            video = await asyncio.get_running_loop().run_in_executor(
+                CONVERSION_EXECUTOR, convert_file, source_path
+            )
         media = Media(
             id=media_id,
             owner_id=owner_id,

@@ -1,5 +1,6 @@
 """Copies a video's picture and sound, without re-encoding, into a file without metadata."""
 
+import errno
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -19,6 +20,8 @@ INPUT_OPTIONS = {"format_whitelist": "mov,matroska,webm"}
 OUTPUT_FORMATS = {"h264": "mp4", "hevc": "mp4", "mpeg4": "mp4", "vp8": "webm", "vp9": "webm"}
 # faststart puts the index first, so that playback starts before the download ends.
 OUTPUT_OPTIONS = {"mp4": {"movflags": "+faststart"}, "webm": {}}
+# FFmpeg reports corrupt input with other error numbers, such as EIO.
+STORAGE_ERROR_NUMBERS = {errno.ENOSPC, errno.EDQUOT, errno.EROFS}
 
 
 @dataclass(frozen=True)
@@ -37,6 +40,8 @@ def convert_video(source_path: Path, output_directory: Path) -> VideoProperties:
                 duration_seconds = copy_packets(source, output)
         save_poster(output_path, output_directory)
     except av.FFmpegError as error:
+        if error.errno in STORAGE_ERROR_NUMBERS:
+            raise OSError(error.errno, error.strerror) from error
         raise CorruptFileError("the video cannot be decoded") from error
     return VideoProperties(f"video/{output_format}", round(duration_seconds, 2))
 
