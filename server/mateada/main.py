@@ -3,10 +3,12 @@
 from mateada.app import create_app
 from mateada.core.clock import SystemClock
 from mateada.core.config import Settings
+from mateada.core.error_log import configure_error_log
 from mateada.core.smtp import create_email_sender
 from mateada.geocoding.gazetteer_geocoder import GazetteerGeocoder
 from mateada.services import Services
 
+configure_error_log()
 settings = Settings()
 push_sender = settings.push_sender() if settings.push_sender else None
 services = Services(

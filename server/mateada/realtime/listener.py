@@ -8,6 +8,8 @@ from contextlib import suppress
 import asyncpg
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from mateada.core.database_errors import DATABASE_ERRORS
+from mateada.core.error_log import describe_root_cause
 from mateada.core.events import EVENT_CHANNEL, Event
 
 APPLICATION_NAME = "mateada_listener"
@@ -30,6 +32,8 @@ class EventListener:
             try:
                 await self._run_connection()
                 logger.warning("LISTEN connection was terminated; reconnecting")
+            except DATABASE_ERRORS as error:
+                logger.error("LISTEN cannot connect; retrying: %s", describe_root_cause(error))
             except Exception:
                 logger.exception("LISTEN connection failed; reconnecting")
             self.is_listening.clear()

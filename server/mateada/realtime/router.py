@@ -1,13 +1,16 @@
 """The event socket. The client's first message carries its token, so no URL or log holds it."""
 
 import asyncio
+import logging
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
 from mateada.auth.sessions import authenticate_token, decode_session_id
+from mateada.core.database_errors import DATABASE_ERRORS
 from mateada.core.dependencies import AppSettings, CurrentTime
+from mateada.core.error_log import describe_root_cause
 from mateada.core.errors import UnauthorizedError
 from mateada.core.schemas import Schema
 from mateada.realtime.dispatcher import EventDispatcher
@@ -15,6 +18,7 @@ from mateada.realtime.registry import CloseCode, SendQueue
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
 
+logger = logging.getLogger(__name__)
 router = APIRouter()
 
 
@@ -42,6 +46,9 @@ async def stream_events(websocket: WebSocket, settings: AppSettings, now: Curren
             await websocket.close(CloseCode.INVALID_HANDSHAKE)
         except UnauthorizedError:
             await websocket.close(CloseCode.UNAUTHORIZED)
+        except DATABASE_ERRORS as error:
+            logger.error("Socket authentication failed: %s", describe_root_cause(error))
+            await websocket.close(CloseCode.STREAM_INTERRUPTED)
 
 
 async def receive_token(websocket: WebSocket) -> str:
