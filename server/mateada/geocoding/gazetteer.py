@@ -14,7 +14,7 @@ from mateada.geocoding.text import normalize_name
 GAZETTEER_PATH = Path(__file__).with_name("cities.tsv.gz")
 MIN_KM_PER_LATITUDE_DEGREE = 111
 # Names that are usual in addresses but missing from GeoNames, by its ID.
-EXTRA_ALIASES = {"3435910": ["CABA", "Capital Federal"]}
+EXTRA_ALIASES = {"3435910": ["Bs As", "CABA", "Capital Federal"]}
 
 
 class PackedStrings:

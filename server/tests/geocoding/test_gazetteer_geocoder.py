@@ -34,6 +34,14 @@ def geocoder():
         ("Oranienstraße 12a, 10999 Berlin, Deutschland", "Berlin, DE"),
         ("123 Washington St, New York, NY 10006", "New York City, US"),
         ("350 Fifth Avenue New York", "New York City, US"),
+        ("Defensa 900, Bs. As.", "Buenos Aires, AR"),
+        ("9 de Julio", "Nueve de Julio, AR"),
+        ("28 DE NOVIEMBRE, Santa Cruz", "28 de Noviembre, AR"),
+        ("Mitre 850, 9 de Julio, Buenos Aires", "Nueve de Julio, AR"),
+        ("Av. 9 de Julio 1000, Buenos Aires", "Buenos Aires, AR"),
+        ("25 de Mayo 300, Buenos Aires", "Buenos Aires, AR"),
+        ("Local 3, Corrientes 1234, Posadas", "Posadas, AR"),
+        ("Suite 4, 12 Washington, Boulder", "Boulder, US"),
     ],
 )
 async def test_search_ranks_expected_city_first(geocoder, query, expected):
