@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { test } from '../support/fixtures';
 import { grantPosition } from '../support/stores';
 
@@ -8,6 +9,14 @@ function scrollToHeading(app, name) {
     heading.style.scrollMarginTop = '24px';
     heading.scrollIntoView();
   });
+}
+
+/** Gives the response the fields that it has on a database without reviews. */
+async function removeRatings(route) {
+  const response = await route.fetch();
+  const json = await response.json();
+  for (const item of json.items) Object.assign(item, { rating: null, axes: null, traits: null });
+  await route.fulfill({ response, json });
 }
 
 test('For your taste, sorted and filtered brands', async ({ api, app, captureScreen, t }) => {
@@ -36,7 +45,7 @@ test('Match and substitutes on Brand Detail', async ({ api, app, captureScreen, 
   await captureScreen('discovery-similar');
 });
 
-test('First yerba', async ({ app, captureScreen, context, t }) => {
+test('First yerba', async ({ app, captureScreen, context, page, t }) => {
   await grantPosition(context, BARCELONA);
   await app.openPath('/brands');
   await captureScreen('discovery-brands-guest');
@@ -46,6 +55,8 @@ test('First yerba', async ({ app, captureScreen, context, t }) => {
     await app.pressButton(t(`quiz.options.${option}.label`));
   }
   await captureScreen('quiz-results');
+
+  await page.route(`${API_URL}/quiz/suggestions?*`, removeRatings);
   await app.pressButton(t('quiz.options.mate.label'));
   await app.pressButton(t('quiz.options.chimarrao.label'));
   await captureScreen('quiz-results-unrated');
@@ -57,6 +68,8 @@ test('Preparation guide', async ({ app, captureScreen, t }) => {
     await app.selectOption(t(`quiz.options.${preparation}.label`));
     await captureScreen(`guide-${preparation}`);
   }
+  await app.getByText(t('guide.caution')).scrollIntoViewIfNeeded();
+  await captureScreen('guide-last-step');
   await scrollToHeading(app, t('guide.problemsTitle'));
   await captureScreen('guide-problems');
 });

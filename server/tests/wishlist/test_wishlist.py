@@ -67,3 +67,21 @@ async def test_adding_an_unknown_variant_returns_404(client, user):
 
 async def test_wishlist_returns_401_for_a_guest(client):
     assert (await client.get("/me/wishlist")).status_code == 401
+
+
+async def test_checkin_removes_only_its_variant(client, factory, user, variant):
+    await post_wishlist_item(client, user, variant.id)
+    await post_wishlist_item(client, user, (await factory.create_variant(name="Serena")).id)
+
+    await factory.create_checkin(user, variant)
+
+    assert await get_wishlist_names(client, user) == ["Serena"]
+
+
+async def test_replayed_checkin_keeps_a_variant_saved_since(client, factory, user, variant):
+    checkin = await factory.create_checkin(user, variant)
+    await post_wishlist_item(client, user, variant.id)
+
+    await factory.create_checkin(user, variant, id=checkin["id"])
+
+    assert await get_wishlist_names(client, user) == ["Tradicional"]

@@ -49,7 +49,10 @@ function TiltScene({ preparation }) {
   return (
     <>
       <VesselShadow />
-      <VesselSection preparation={preparation} transform="translate(6 -10) rotate(-45 100 126)" />
+      <VesselSection
+        preparation={preparation}
+        transform="translate(14 16) scale(0.9) rotate(-45 100 126)"
+      />
       <Stroke d="M164 62C154 32 126 20 100 24M110 14L99 24L111 33" />
     </>
   );

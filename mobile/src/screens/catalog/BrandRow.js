@@ -11,15 +11,15 @@ import { getFlagEmoji } from '../../i18n/countries';
 export const BrandRow = memo(function BrandRow({ brand, showsCountry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const flagPrefix = showsCountry ? `${getFlagEmoji(brand.country)} ` : '';
   const details = [t('brands.variantCount', { count: brand.variants.length })];
-  if (showsCountry) details.unshift(getFlagEmoji(brand.country));
   if (brand.dominantAxis) details.push(t(`brands.dominantAxis.${brand.dominantAxis}`));
 
   return (
     <ListRow
       leading={<PackTile variant={{ brand }} />}
       title={brand.name}
-      subtitle={details.join(' · ')}
+      subtitle={flagPrefix + details.join(' · ')}
       trailing={
         <Column gap="none" align="flex-end">
           <RatingValue rating={brand.rating} />

@@ -7,6 +7,7 @@ import { BrandRow } from './BrandRow';
 import { buildBrandSections } from './brandSections';
 import { useListBrandsQuery } from '../../api/catalog';
 import { NoMatchingYerba } from '../../components/catalog/NoMatchingYerba';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { RecommendationSection } from '../../components/recommendations/RecommendationSection';
 import {
   Carousel,
@@ -22,6 +23,7 @@ import {
   TabHeader,
   useScrollProps,
 } from '../../components/ui';
+import { useRefresh } from '../../hooks/useRefresh';
 import { getFlagEmoji } from '../../i18n/countries';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { listCountries } from '../../lib/catalog';
@@ -39,7 +41,8 @@ export function BrandsScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatCountry } = useLocale();
   const brandsQuery = useListBrandsQuery();
-  const scrollProps = useScrollProps({ onRefresh: brandsQuery.refetch });
+  const refreshScreen = useRefresh(['Catalog']);
+  const scrollProps = useScrollProps({ onRefresh: refreshScreen });
   const [searchText, setSearchText] = useState('');
   const [selectedCountry, setSelectedCountry] = useState(null);
   const [variantStyle, setVariantStyle] = useState(null);
@@ -69,6 +72,7 @@ export function BrandsScreen({ navigation }) {
         />
       </TabHeader>
       <Column gap="sm" style={styles.filters}>
+        <OfflineBanner />
         <SearchField label={t('brands.search')} value={searchText} onChangeText={setSearchText} />
         <Carousel role="radiogroup" aria-label={t('brands.country')}>
           <Chip
@@ -122,6 +126,7 @@ export function BrandsScreen({ navigation }) {
             <QueryView query={brandsQuery} skeleton={<RowsSkeleton />}>
               {() => (
                 <NoMatchingYerba
+                  searchText={searchText}
                   onClear={() => {
                     setSearchText('');
                     setVariantStyle(null);

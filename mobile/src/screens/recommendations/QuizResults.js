@@ -57,7 +57,7 @@ export function QuizResults({ answers, onClearAnswer }) {
             role="button"
             label={t(`quiz.options.${option}.label`)}
             accessibilityHint={t('quiz.changeAnswer')}
-            trailingIcon="pencil"
+            trailingIcon="chevron-down"
             onPress={() => onClearAnswer(name)}
           />
         ))}
