@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows } from '../../theme';
 
 const TRACK_PADDING = 3;
 
@@ -27,6 +27,8 @@ export function SegmentedControl({ label, options, value, onChange }) {
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                 align="center"
                 maxFontSizeMultiplier={1.3}
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </AppText>
@@ -48,7 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 1,
     borderRadius: radii.control - TRACK_PADDING,
   },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
