@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam
+from sqlalchemy import Uuid, bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,6 +10,7 @@ from mateada.catalog.rating_summary import refresh_variant_ratings
 from mateada.catalog.variants import get_variant
 from mateada.core.events import EventType, publish_event
 from mateada.core.pagination import Page, PageRequest, fetch_page
+from mateada.core.redirects import resolve_id
 from mateada.media.attachments import require_own_photo
 from mateada.posts.models import IS_REVIEW, Post, PostType
 from mateada.posts.queries import build_post, select_post_page
@@ -19,11 +20,11 @@ from mateada.reviews.schemas import ReviewRequest
 from mateada.users.lookup import lock_user, require_visible_user
 from mateada.visibility.users import USER_ID
 
-IS_OF_VARIANT = Post.variant_id == bindparam("variant_id")
-VARIANT_REVIEWS_STATEMENT = select_post_page(IS_REVIEW, IS_OF_VARIANT)
+VARIANT_ID = bindparam("variant_id", type_=Uuid[UUID]())
+VARIANT_REVIEWS_STATEMENT = select_post_page(IS_REVIEW, Post.variant_id == VARIANT_ID)
 USER_REVIEWS_STATEMENT = select_post_page(IS_REVIEW, Post.author_id == USER_ID)
 USER_VARIANT_REVIEW_STATEMENT = select_post_page(
-    IS_REVIEW, Post.author_id == USER_ID, IS_OF_VARIANT
+    IS_REVIEW, Post.author_id == USER_ID, Post.variant_id == resolve_id(VARIANT_ID)
 )
 
 
