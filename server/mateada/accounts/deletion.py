@@ -9,19 +9,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from mateada.auth.models import AuthSession
 from mateada.auth.password_change import confirm_password
 from mateada.auth.sessions import revoke_sessions
-from mateada.catalog.rating_summary import refresh_variant_ratings
+from mateada.catalog.author_ratings import refresh_author_ratings
 from mateada.comments.models import Comment
 from mateada.core.config import Settings
 from mateada.core.rate_limits import RateLimiter
 from mateada.media.storage import delete_user_files
-from mateada.posts.models import IS_REVIEW, Post
+from mateada.posts.models import Post
 from mateada.reports.models import Report, TargetType
 from mateada.rondas.models import Ronda
 from mateada.rondas.service import leave_all_rondas
 from mateada.stories.models import Story
 from mateada.users.models import User
 
-# The report targets that can be deleted with an account. Stores and brands remain.
+# The report targets that can be deleted with an account. Stores and the catalog remain.
 DELETABLE_TARGET_COLUMNS = {
     TargetType.USER: User.id,
     TargetType.REVIEW: Post.id,
@@ -46,10 +46,7 @@ async def delete_account(
         update(User).where(User.id == user_id).values(deleted_at=now, email=None)
     )
     await revoke_sessions(db_session, AuthSession.user_id == user_id)
-    reviewed_variant_ids = await db_session.scalars(
-        select(Post.variant_id).where(Post.author_id == user_id, IS_REVIEW)
-    )
-    await refresh_variant_ratings(db_session, reviewed_variant_ids)
+    await refresh_author_ratings(db_session, author_id=user_id)
 
 
 async def purge_deleted_accounts(

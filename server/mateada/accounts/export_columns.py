@@ -5,6 +5,7 @@ from typing import Any
 from sqlalchemy import Column
 from sqlalchemy.orm import InstrumentedAttribute
 
+from mateada.action_log.models import ModerationAction
 from mateada.auth.models import AuthSession, PasswordResetCode
 from mateada.badges.models import UserBadge
 from mateada.catalog.models import Brand, Variant
@@ -66,6 +67,9 @@ NON_OWNER_COLUMNS = get_columns(
     Notification.recipient_id,
     # A copy of the user's follows, reactions, comments and check-ins.
     Notification.actor_id,
+    # The moderators' records.
+    ModerationAction.affected_user_id,
+    ModerationAction.moderator_id,
     # A credential.
     PasswordResetCode.user_id,
 )

@@ -38,7 +38,13 @@ def test_only_shared_data_remains_after_purge():
         if foreign_key.references(USERS_TABLE) and foreign_key.ondelete != "CASCADE"
     }
 
-    assert remaining_tables == {"brands", "store_brands", "stores", "variants"}
+    assert remaining_tables == {
+        "brands",
+        "moderation_actions",
+        "store_brands",
+        "stores",
+        "variants",
+    }
 
 
 def test_purge_covers_references_without_foreign_key():
@@ -51,6 +57,8 @@ def test_purge_covers_references_without_foreign_key():
     assert references == {
         # Covered by `delete_orphaned_reports`.
         "reports.target_id",
+        # Covered by the foreign key of `affected_user_id`.
+        "moderation_actions.target_id",
         # IDs of stores, brands and variants only.
         "redirects.source_id",
         "redirects.target_id",
@@ -58,7 +66,7 @@ def test_purge_covers_references_without_foreign_key():
 
 
 def test_purge_covers_every_deletable_report_target():
-    assert set(TargetType) - set(DELETABLE_TARGET_COLUMNS) == {"brand", "store"}
+    assert set(TargetType) - set(DELETABLE_TARGET_COLUMNS) == {"brand", "store", "variant"}
 
 
 def test_every_reference_to_users_is_exported_or_excluded():
