@@ -20,15 +20,20 @@ export function buildWeekDate({ weekday = 'mon', time = '00:00' }) {
   return new Date(2024, 0, 8, 0, getWeekMinute(weekday, time));
 }
 
+function createClockFormat(timeZone) {
+  const options = { weekday: 'short', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone: timeZone ?? undefined });
+  } catch (error) {
+    // An older phone lacks recent names, such as Europe/Kyiv. Its own zone fits nearby stores.
+    if (!(error instanceof RangeError)) throw error;
+    return new Intl.DateTimeFormat('en-US', options);
+  }
+}
+
 /** The weekday and the time, as HH:MM, that a clock in `timeZone` shows at `now`. */
 export function readLocalClock(timeZone, now) {
-  clockFormats[timeZone] ??= new Intl.DateTimeFormat('en-US', {
-    timeZone: timeZone ?? undefined,
-    weekday: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
+  clockFormats[timeZone] ??= createClockFormat(timeZone);
   const text = clockFormats[timeZone].format(now);
   return { weekday: text.slice(0, 3).toLowerCase(), time: text.slice(-5) };
 }

@@ -52,6 +52,12 @@ describe('nextChange', () => {
   });
 });
 
+it("reads the device's clock when it does not know timeZone", () => {
+  const hours = parseHours({ wed: '12:00-12:01' });
+
+  expect(getOpenStatus(hours, 'Europe/Unknown', new Date(2027, 2, 10, 12)).status).toBe('open');
+});
+
 it.each([
   [0, 'sun'],
   [1, 'mon'],

@@ -87,7 +87,10 @@ export function MapView({
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}>
+    <View
+      aria-hidden={!isInteractive}
+      style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}
+    >
       <NativeMapView
         ref={mapRef}
         style={StyleSheet.absoluteFill}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-/** Returns `openMap({storeId, variantId})`, which starts a new search on the Map tab. */
+/** Returns `openMap({store, variantId})`, which starts a new search on the Map tab. */
 export function useOpenMap() {
   const navigation = useNavigation();
   return useCallback(

@@ -1,7 +1,10 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
 import { StockFilterSheet } from './StockFilterSheet';
+import { useGetVariantQuery } from '../../../api/catalog';
 import { Carousel, Chip, useActionSheet, useSheet } from '../../../components/ui';
+import { getFullName } from '../../../lib/catalog';
 import { STORE_TYPE_ICONS, STORE_TYPES } from '../../../lib/stores';
 
 const TYPE_OPTIONS = [null, ...STORE_TYPES.filter((type) => type !== 'online')];
@@ -11,6 +14,8 @@ export function FilterChips({ filters, onChange }) {
   const { openSheet } = useSheet();
   const { showActions } = useActionSheet();
   const { type, stock, isOpenNow, isOnline } = filters;
+  const { currentData: variant } = useGetVariantQuery(stock?.variantId ?? skipToken);
+  const stockName = variant ? getFullName(variant) : stock?.brandName;
 
   const typeActions = TYPE_OPTIONS.map((option) => ({
     label: option ? t(`stores.types.${option}`) : t('finder.anyType'),
@@ -41,7 +46,7 @@ export function FilterChips({ filters, onChange }) {
       <Chip
         role="button"
         trailingIcon="chevron-down"
-        label={stock?.label ?? t('finder.brand')}
+        label={stockName ?? t('finder.brand')}
         isSelected={stock !== null}
         onPress={() =>
           openSheet(<StockFilterSheet onSelect={(selection) => onChange({ stock: selection })} />)
@@ -49,7 +54,6 @@ export function FilterChips({ filters, onChange }) {
       />
       <Chip
         role="checkbox"
-        icon="globe-outline"
         trailingIcon={isOnline ? 'close' : undefined}
         label={t('finder.online')}
         isSelected={isOnline}

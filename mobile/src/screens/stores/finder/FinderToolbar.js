@@ -16,11 +16,12 @@ import { useLocale } from '../../../i18n/LocaleProvider';
 import { SEARCH_RADIUS_KM } from '../../../lib/stores';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../../theme';
 
-function OriginButton({ location, storeCount }) {
+function OriginButton({ location, storeCount, isTruncated }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDistance } = useLocale();
   const { openSheet, closeSheet } = useSheet();
+  const radius = formatDistance(SEARCH_RADIUS_KM);
 
   function selectPosition() {
     closeSheet();
@@ -50,10 +51,9 @@ function OriginButton({ location, storeCount }) {
         </AppText>
         {storeCount !== undefined && (
           <AppText variant="caption" color="onSurfaceSubtle">
-            {t('finder.resultCount', {
-              count: storeCount,
-              radius: formatDistance(SEARCH_RADIUS_KM),
-            })}
+            {isTruncated
+              ? t('finder.truncatedResultCount', { storeCount, radius })
+              : t('finder.resultCount', { count: storeCount, radius })}
           </AppText>
         )}
       </Row>
@@ -64,6 +64,7 @@ function OriginButton({ location, storeCount }) {
 export function FinderToolbar({
   location,
   storeCount,
+  isTruncated,
   filters,
   isList,
   onChangeFilters,
@@ -80,7 +81,7 @@ export function FinderToolbar({
           </AppText>
         ) : (
           <>
-            <OriginButton location={location} storeCount={storeCount} />
+            <OriginButton location={location} storeCount={storeCount} isTruncated={isTruncated} />
             <IconButton
               variant="floating"
               icon={isList ? 'map-outline' : 'list'}

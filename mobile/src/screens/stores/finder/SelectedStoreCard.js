@@ -8,15 +8,21 @@ import { DirectionsButton } from '../../../components/stores/DirectionsButton';
 import { StoreTags } from '../../../components/stores/StoreTags';
 import { useStoreSummary } from '../../../components/stores/useStoreSummary';
 import { AppText, Card, Row, TextButton, Touchable } from '../../../components/ui';
+import { calculateDistanceKm } from '../../../lib/geo';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 
 const NARROW_SCREEN_WIDTH = 380;
 
-/** @param {{store: import('../../../api/schema').StoreMatch}} props */
-export function SelectedStoreCard({ store }) {
+/** @param {{store: import('../../../api/schema').StoreMatch, position: object | null}} props */
+export function SelectedStoreCard({ store, position }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const summary = useStoreSummary(store, { showsType: true, confirmedAt: store.lastConfirmedAt });
+  // `store.distanceKm` is from the center of the search, which can be far from the user.
+  const distanceKm = position && calculateDistanceKm(position, store);
+  const summary = useStoreSummary(
+    { ...store, distanceKm },
+    { showsType: true, confirmedAt: store.lastConfirmedAt },
+  );
   const stockRows = useGetStoreQuery(store.id).currentData?.brands ?? [];
   const packCount = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 2 : 3;
   const openStore = () => navigation.navigate('StoreDetail', { storeId: store.id });

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { buildVariantFilter } from './filters';
 import { useListBrandsQuery } from '../../../api/catalog';
 import { NoMatchingYerba } from '../../../components/catalog/NoMatchingYerba';
 import { PackTile } from '../../../components/catalog/Pack';
@@ -36,7 +35,7 @@ export function StockFilterSheet({ onSelect }) {
   function showVariants(brand) {
     const actions = brand.variants.map((variant) => ({
       label: variant.name,
-      onPress: () => onSelect(buildVariantFilter(variant)),
+      onPress: () => onSelect({ variantId: variant.id }),
     }));
     showActions({ title: brand.name, actions });
   }
@@ -54,7 +53,7 @@ export function StockFilterSheet({ onSelect }) {
           />
         )
       }
-      onPress={() => selectFilter({ label: brand.name, brandId: brand.id })}
+      onPress={() => selectFilter({ brandId: brand.id, brandName: brand.name })}
     />
   );
 

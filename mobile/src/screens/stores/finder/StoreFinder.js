@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildVariantFilter, DEFAULT_FILTERS } from './filters';
+import { DEFAULT_FILTERS } from './filters';
 import { FinderToolbar } from './FinderToolbar';
 import { NoStoresFound } from './NoStoresFound';
 import { OriginPrompt } from './OriginPrompt';
@@ -13,7 +13,7 @@ import { useStoreResults } from './useStoreResults';
 import { Notice } from '../../../components/ui';
 import { useAuthGuard } from '../../../navigation/AuthGuard';
 
-export function StoreFinder({ initialStore, initialVariant }) {
+export function StoreFinder({ initialStore, initialVariantId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireAuth = useAuthGuard();
@@ -21,7 +21,7 @@ export function StoreFinder({ initialStore, initialVariant }) {
   const [isList, setIsList] = useState(false);
   const [filters, setFilters] = useState({
     ...DEFAULT_FILTERS,
-    stock: initialVariant ? buildVariantFilter(initialVariant) : null,
+    stock: initialVariantId ? { variantId: initialVariantId } : null,
     isOnline: initialStore?.type === 'online',
   });
   const { query, stores } = useStoreResults(location.origin, filters);
@@ -41,6 +41,7 @@ export function StoreFinder({ initialStore, initialVariant }) {
       <FinderToolbar
         location={location}
         storeCount={page && stores.length}
+        isTruncated={page?.isTruncated}
         filters={filters}
         isList={isList}
         onChangeFilters={updateFilters}
@@ -66,6 +67,10 @@ export function StoreFinder({ initialStore, initialVariant }) {
       requireAuth(() => navigation.navigate('AddStore', { isOnline: filters.isOnline })),
   };
 
-  if (isList || filters.isOnline) return <StoreList {...viewProps} />;
+  if (filters.isOnline) return <StoreList {...viewProps} />;
+  if (isList) {
+    const caption = location.isAtPosition ? null : t('finder.distancesFromCenter');
+    return <StoreList {...viewProps} caption={caption} />;
+  }
   return <StoreMap {...viewProps} location={location} initialStoreId={initialStore?.id} />;
 }

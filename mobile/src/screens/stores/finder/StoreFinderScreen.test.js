@@ -23,6 +23,13 @@ import {
 const getSearchParams = () => getRequests('get', '/stores').at(-1).params;
 const queryPin = () => screen.queryByRole('button', { name: 'Casa Verde, Tea shop' });
 
+async function resumeAtPosition(services, position) {
+  await changeAppState('background');
+  services.location.readPosition.mockResolvedValue({ status: 'available', position });
+  await changeAppState('active');
+  await advanceTime();
+}
+
 beforeEach(() => {
   mockStoreSearch([buildStore(), buildOnlineStore()]);
   mockList('/cities', [buildCity()]);
@@ -60,7 +67,42 @@ it('shows a card for the selected store', async () => {
 
   await pressButton('Casa Verde, Tea shop');
 
-  expect(screen.getByText('Tea shop · 650 m · confirmed 3 days ago')).toBeOnTheScreen();
+  expect(screen.getByText('Tea shop · 700 m · confirmed 3 days ago')).toBeOnTheScreen();
+});
+
+it("measures the card's distance from the user when the search is centered on the store", async () => {
+  const store = buildStore({ distanceKm: 0 });
+  mockStoreSearch([store]);
+
+  await renderScreen(StoreFinderScreen, { params: { store } });
+
+  expect(screen.getByText(/^Tea shop · 700 m/)).toBeOnTheScreen();
+});
+
+it("says that a list's distances are from the center of a selected area", async () => {
+  await renderScreen(StoreFinderScreen, { params: { store: buildStore() } });
+
+  await pressButton('Show as a list');
+
+  expect(screen.getByText('Distances are from the center of the search.')).toBeOnTheScreen();
+});
+
+it('recenters a moved map on "Use my location"', async () => {
+  await renderScreen(StoreFinderScreen);
+  fireEvent(screen.getByTestId('map'), 'regionChange', { lat: 42, lng: 3, lngDelta: 0.1 });
+
+  await pressButton('Use my location');
+
+  expect(screen.getByTestId('map').props.region).toMatchObject({ lat: 41.402, lng: 2.156 });
+});
+
+it('follows the user to a new position after "Use my location"', async () => {
+  const { services } = await renderScreen(StoreFinderScreen);
+  await pressButton('Use my location');
+
+  await resumeAtPosition(services, { lat: 52.52, lng: 13.405 });
+
+  expect(getSearchParams()).toMatchObject({ lat: 52.52, lng: 13.405 });
 });
 
 it('splits a cluster on tap', async () => {
@@ -106,13 +148,24 @@ it('sends the type and brand filters to the server', async () => {
   expect(getSearchParams()).toMatchObject({ type: 'cafe', brandId: 'brand-canarias' });
 });
 
-it('filters by the variant that it was opened for', async () => {
-  mockApi.onGet('/variants/variant-tradicional').reply(200, buildVariant());
+describe('opened for a variant', () => {
+  const params = { variantId: 'variant-tradicional' };
 
-  await renderScreen(StoreFinderScreen, { params: { variantId: 'variant-tradicional' } });
-  await advanceTime();
+  it('names the variant on the filter chip', async () => {
+    mockApi.onGet('/variants/variant-tradicional').reply(200, buildVariant());
 
-  expect(getSearchParams().variantId).toBe('variant-tradicional');
+    await renderScreen(StoreFinderScreen, { params });
+
+    expect(await screen.findByText('Canarias Tradicional')).toBeOnTheScreen();
+  });
+
+  it('filters the search even when the variant fails to load', async () => {
+    mockApi.onGet('/variants/variant-tradicional').reply(500);
+
+    await renderScreen(StoreFinderScreen, { params });
+
+    expect(getSearchParams().variantId).toBe('variant-tradicional');
+  });
 });
 
 it('keeps only open stores with "Open now"', async () => {
@@ -144,6 +197,14 @@ it('says when the limit cuts the list', async () => {
   await pressButton('Show as a list');
 
   expect(screen.getByText(/Only the nearest/)).toBeOnTheScreen();
+});
+
+it('shows the count of a cut list as a lower bound', async () => {
+  mockStoreSearch([buildStore(), buildStore({ id: 'store-2' })], { isTruncated: true });
+
+  await renderScreen(StoreFinderScreen);
+
+  expect(await screen.findByText('2+ stores in 25 km')).toBeOnTheScreen();
 });
 
 it('shows the nearest match when nothing is within 25 km', async () => {
@@ -195,12 +256,7 @@ it('shows the map after the permission is granted in the system settings', async
   const services = createServicesWithoutPosition('denied');
   await renderScreen(StoreFinderScreen, { services });
 
-  await changeAppState('background');
-  services.location.readPosition.mockResolvedValue({
-    status: 'available',
-    position: DEVICE_POSITION,
-  });
-  await changeAppState('active');
+  await resumeAtPosition(services, DEVICE_POSITION);
 
   expect(await screen.findByText('1 store in 25 km')).toBeOnTheScreen();
 });

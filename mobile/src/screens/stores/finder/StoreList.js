@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { StoreRow } from '../../../components/stores/StoreRow';
 import {
+  AppText,
   Button,
   ListGroupItem,
   QueryView,
@@ -12,7 +13,7 @@ import {
 } from '../../../components/ui';
 import { spacing } from '../../../theme';
 
-export function StoreList({ query, stores, toolbar, notice, emptyState, onAddStore }) {
+export function StoreList({ query, stores, toolbar, notice, caption, emptyState, onAddStore }) {
   const { t } = useTranslation();
   const scrollProps = useScrollProps({ onRefresh: query.refetch });
   return (
@@ -27,7 +28,16 @@ export function StoreList({ query, stores, toolbar, notice, emptyState, onAddSto
           </ListGroupItem>
         )}
         windowSize={7}
-        ListHeaderComponent={notice ? <View style={styles.notice}>{notice}</View> : null}
+        ListHeaderComponent={
+          <>
+            {notice && <View style={styles.notice}>{notice}</View>}
+            {caption && stores.length > 0 && (
+              <AppText variant="caption" color="onSurfaceSubtle" style={styles.caption}>
+                {caption}
+              </AppText>
+            )}
+          </>
+        }
         ListEmptyComponent={
           <View>
             <QueryView query={query} skeleton={<RowsSkeleton />}>
@@ -51,5 +61,6 @@ export function StoreList({ query, stores, toolbar, notice, emptyState, onAddSto
 
 const styles = StyleSheet.create({
   notice: { marginBottom: spacing.md },
+  caption: { marginBottom: spacing.sm },
   addButton: { marginTop: spacing.md },
 });

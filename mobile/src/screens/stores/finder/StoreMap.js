@@ -40,7 +40,7 @@ export function StoreMap({
   const bottomInset = useBottomInset();
   const { origin } = location;
   // `data` keeps the previous results while loading, so the map zooms only once.
-  const { mapRef, region, setRegion, showRegion } = useMapRegion(origin, query.data?.items);
+  const { mapRef, region, setRegion, showRegion } = useMapRegion(location, query.data?.items);
   const [selectedId, setSelectedId] = useState(initialStoreId);
   const selectedStore = stores.find(({ id }) => id === selectedId);
   const markers = useStoreMarkers({
@@ -97,7 +97,11 @@ export function StoreMap({
             onPress={location.selectPosition}
           />
         </Row>
-        {selectedStore ? <SelectedStoreCard store={selectedStore} /> : notice}
+        {selectedStore ? (
+          <SelectedStoreCard store={selectedStore} position={location.position} />
+        ) : (
+          notice
+        )}
         {query.currentData ? (
           stores.length === 0 && emptyState
         ) : (

@@ -1,11 +1,5 @@
-import { getFullName } from '../../../lib/catalog';
-
-/** `stock` is null, or has a `label` and either a `brandId` or a `variantId`. */
+/** `stock` is null, `{brandId, brandName}` or `{variantId}`. */
 export const DEFAULT_FILTERS = { type: null, stock: null, isOpenNow: false, isOnline: false };
-
-export function buildVariantFilter(variant) {
-  return { label: getFullName(variant), variantId: variant.id };
-}
 
 /** The filters that the server applies. */
 export function buildSearchParams({ type, stock, isOnline }) {

@@ -10,6 +10,7 @@ export function useFinderOrigin(initialStore) {
   const showLocationFailure = useLocationFailure();
   const { origin, position, status, requestPosition, saveSearchCity } = useSearchOrigin();
   const [isRequesting, setIsRequesting] = useState(false);
+  const [recenterCount, setRecenterCount] = useState(0);
   const [selectedOrigin, setSelectedOrigin] = useState(
     initialStore?.cityName && {
       name: initialStore.cityName,
@@ -22,9 +23,9 @@ export function useFinderOrigin(initialStore) {
     setIsRequesting(true);
     const reading = await requestPosition();
     setIsRequesting(false);
-    // A new object recenters the map even when the position is unchanged.
-    if (reading.position) setSelectedOrigin({ ...reading.position });
-    else showLocationFailure(reading.status);
+    if (!reading.position) return showLocationFailure(reading.status);
+    setSelectedOrigin(null);
+    setRecenterCount((count) => count + 1);
   }
 
   function selectCity({ name, lat, lng }) {
@@ -35,6 +36,8 @@ export function useFinderOrigin(initialStore) {
   return {
     origin: selectedOrigin ?? origin,
     position,
+    isAtPosition: !selectedOrigin && position !== null,
+    recenterCount,
     status: isRequesting ? 'locating' : status,
     selectPosition,
     selectCity,

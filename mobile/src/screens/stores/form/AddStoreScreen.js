@@ -69,7 +69,7 @@ export function AddStoreScreen({ navigation, route }) {
   }
 
   useEffect(() => {
-    if (form.isSaved && createdStore) openMap({ storeId: createdStore.id });
+    if (form.isSaved && createdStore) openMap({ store: createdStore });
   }, [form.isSaved, createdStore, openMap]);
 
   return (
@@ -79,7 +79,7 @@ export function AddStoreScreen({ navigation, route }) {
       submitLabel={t('storeForm.save')}
       closesOnSave={false}
     >
-      <StoreFields control={form.control}>
+      <StoreFields form={form}>
         <StockField control={form.control} />
       </StoreFields>
     </FormScreen>

@@ -39,7 +39,7 @@ it('shows the saved store on the map', async () => {
   await saveStore();
 
   expect(onNavigate.mock.calls).toMatchObject([
-    ['Home', { screen: 'Map', params: { storeId: 'store-1' } }],
+    ['Home', { screen: 'Map', params: { store: { id: 'store-1' } } }],
   ]);
 });
 

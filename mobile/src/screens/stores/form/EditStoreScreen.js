@@ -21,7 +21,7 @@ function EditStoreForm({ store }) {
 
   return (
     <FormScreen title={t('storeForm.editTitle')} form={form} submitLabel={t('common.saveChanges')}>
-      <StoreFields control={form.control} />
+      <StoreFields form={form} />
     </FormScreen>
   );
 }

@@ -1,7 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { EditStoreScreen } from './EditStoreScreen';
-import { getRequestBodies, mockApi } from '../../../../test/mockApi';
+import { getRequestBodies, mockApi, mockList } from '../../../../test/mockApi';
 import { fillField, pressButton, renderScreen } from '../../../../test/render';
-import { buildStore } from '../../../../test/storeFactories';
+import { buildCity, buildStore } from '../../../../test/storeFactories';
 
 it.each([true, false])(
   'keeps the other fields of a store with isApproximate=%s',
@@ -26,3 +28,13 @@ it.each([true, false])(
     ]);
   },
 );
+
+it('warns when the new address of an approximate store is in another city', async () => {
+  mockApi.onGet('/stores/store-1').reply(200, buildStore({ isApproximate: true }));
+  await renderScreen(EditStoreScreen, { params: { storeId: 'store-1' } });
+  mockList('/cities', [buildCity()]);
+
+  await fillField('Address', 'Sarandí 420, Montevideo');
+
+  expect(await screen.findByText(/says Montevideo, but the city is Barcelona/)).toBeOnTheScreen();
+});

@@ -12,6 +12,10 @@ import { calculateDistanceKm } from '../../../lib/geo';
 
 const MAX_CITY_RADIUS_KM = 50;
 
+function isInCity(position, city) {
+  return calculateDistanceKm(city, position) <= MAX_CITY_RADIUS_KM;
+}
+
 /** Shows the city that the address names, lets the user choose another, and sets the pin. */
 export function LocationField({ control }) {
   const { t } = useTranslation();
@@ -27,10 +31,10 @@ export function LocationField({ control }) {
   );
 
   const pin = pinField.value;
-  const containsPin = (city) =>
-    pin !== null && calculateDistanceKm(city, pin) <= MAX_CITY_RADIUS_KM;
+  const containsPin = (city) => pin !== null && isInCity(pin, city);
   const namedCity = query ? (namedCities.find(containsPin) ?? namedCities[0]) : null;
   const city = cityField.value ?? namedCity;
+  const isAddressInOtherCity = namedCity && !namedCities.some((other) => isInCity(other, city));
 
   function openPinSheet(center, initialPin) {
     openSheet(
@@ -75,6 +79,15 @@ export function LocationField({ control }) {
           }
         />
       </ListGroup>
+      {isAddressInOtherCity && (
+        <Notice
+          tone="warning"
+          message={t('storeForm.addressInOtherCity', {
+            addressCity: namedCity.name,
+            city: city.name,
+          })}
+        />
+      )}
       {pin && city && !containsPin(city) && (
         <Notice tone="warning" message={t('storeForm.pinFarFromCity', { city: city.name })} />
       )}

@@ -10,7 +10,7 @@ import { STORE_TYPES } from '../../../lib/stores';
 const LIMITS = inputLimits.StoreRequest;
 
 /** `children` render above the hours. */
-export function StoreFields({ control, children }) {
+export function StoreFields({ form: { control, setFocus }, children }) {
   const { t } = useTranslation();
   const isOnline = useWatch({ control, name: 'type' }) === 'online';
   const typeOptions = STORE_TYPES.map((value) => ({ value, label: t(`stores.types.${value}`) }));
@@ -24,6 +24,9 @@ export function StoreFields({ control, children }) {
         limits={LIMITS.name}
         autoCapitalize="words"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus(isOnline ? 'website' : 'address')}
       />
       <PickerField control={control} name="type" label={t('stores.type')} options={typeOptions} />
       {!isOnline && (
