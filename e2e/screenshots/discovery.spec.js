@@ -1,6 +1,6 @@
 import { API_URL } from '../support/addresses';
 import { test } from '../support/fixtures';
-import { grantPosition } from '../support/stores';
+import { findStore, grantPosition } from '../support/stores';
 
 const BARCELONA = { lat: 41.402, lng: 2.156 };
 
@@ -85,6 +85,13 @@ test('To try and statistics on Profile', async ({ api, app, captureScreen, t }) 
   await captureScreen('statistics');
   await scrollToHeading(app, t('statistics.hours'));
   await captureScreen('statistics-hours');
+});
+
+test('To try on Store Detail', async ({ api, app, captureScreen, t }) => {
+  const store = await findStore(api, 'Herbolari Fulla Nova');
+  await app.openPath(`/stores/${store.id}`, await api.logInDemoUser());
+  await app.getByText(t('wishlist.title')).first().scrollIntoViewIfNeeded();
+  await captureScreen('wishlist-store');
 });
 
 for (const path of ['recommendations', 'wishlist', 'statistics']) {

@@ -3,7 +3,7 @@
 from math import dist
 from typing import NamedTuple
 
-from mateada.catalog.ratings import calculate_axes
+from mateada.catalog.ratings import MIN_REVIEW_COUNT, calculate_mean
 from mateada.catalog.schemas import Axes
 from mateada.core.pagination import AnyRow
 from mateada.recommendations.schemas import FlavorTrait
@@ -36,8 +36,14 @@ def build_flavor(ratings: Axes | AnyRow) -> Flavor:
 
 def calculate_mean_flavor(variant: AnyRow) -> Flavor | None:
     """The means that the variant's chart shows, or None below 3 reviews."""
-    axes = calculate_axes(variant)
-    return build_flavor(axes) if axes else None
+    review_count = variant.review_count
+    if review_count < MIN_REVIEW_COUNT:
+        return None
+    return Flavor(
+        calculate_mean(variant.smoothness_sum, review_count),
+        calculate_mean(variant.bitterness_sum, review_count),
+        calculate_mean(variant.intensity_sum, review_count),
+    )
 
 
 def calculate_match_percent(first: Flavor, second: Flavor) -> int:
