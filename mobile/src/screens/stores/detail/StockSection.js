@@ -13,11 +13,13 @@ import {
   Icon,
   Row,
   SectionHeader,
+  Tag,
   Touchable,
   useActionSheet,
   useSheet,
   useToast,
 } from '../../../components/ui';
+import { useIsInWishlist } from '../../../components/wishlist/useIsInWishlist';
 import { useLocale } from '../../../i18n/LocaleProvider';
 import { getFullName } from '../../../lib/catalog';
 import { useAuthGuard } from '../../../navigation/AuthGuard';
@@ -25,14 +27,12 @@ import { spacing } from '../../../theme';
 
 const TILE_WIDTH = 92;
 
-function StockTile({ variant, timeText, onPress }) {
+function StockTile({ variant, timeText, isSaved, onPress }) {
   const { t } = useTranslation();
+  const labels = [getFullName(variant), t('stores.confirmedAgo', { time: timeText })];
+  if (isSaved) labels.push(t('wishlist.title'));
   return (
-    <Touchable
-      aria-label={`${getFullName(variant)}, ${t('stores.confirmedAgo', { time: timeText })}`}
-      onPress={onPress}
-      style={styles.tile}
-    >
+    <Touchable aria-label={labels.join(', ')} onPress={onPress} style={styles.tile}>
       <PackTile variant={variant} width={TILE_WIDTH} height={80} />
       <Column gap="none">
         <AppText variant="label" numberOfLines={1}>
@@ -48,6 +48,9 @@ function StockTile({ variant, timeText, onPress }) {
           </AppText>
         </Row>
       </Column>
+      {isSaved && (
+        <Tag tone="warning" icon="bookmark" label={t('wishlist.title')} style={styles.savedTag} />
+      )}
     </Touchable>
   );
 }
@@ -63,6 +66,9 @@ export function StockSection({ store }) {
   const { showResult } = useToast();
   const [confirmStock] = useConfirmStockMutation();
   const [reportStockAbsence] = useReportStockAbsenceMutation();
+  const isInWishlist = useIsInWishlist();
+  const isSaved = (stockRow) => isInWishlist(stockRow.variant.id);
+  const stockRows = [...store.brands].sort((first, second) => isSaved(second) - isSaved(first));
 
   const confirmVariant = (variant) =>
     showResult(confirmStock({ storeId: store.id, variantId: variant.id }), t('stock.confirmed'));
@@ -114,10 +120,11 @@ export function StockSection({ store }) {
         </Card>
       ) : (
         <Carousel>
-          {store.brands.map((stockRow) => (
+          {stockRows.map((stockRow) => (
             <StockTile
               key={stockRow.variant.id}
               variant={stockRow.variant}
+              isSaved={isSaved(stockRow)}
               timeText={formatRelativeTime(stockRow.confirmedAt, 'long')}
               onPress={() => showStockActions(stockRow)}
             />
@@ -130,4 +137,10 @@ export function StockSection({ store }) {
 
 const styles = StyleSheet.create({
   tile: { width: TILE_WIDTH, gap: spacing.xs },
+  savedTag: {
+    position: 'absolute',
+    maxWidth: TILE_WIDTH,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+  },
 });

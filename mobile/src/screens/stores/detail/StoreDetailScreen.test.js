@@ -118,3 +118,16 @@ it('says when the store does not exist', async () => {
 
   expect(screen.getByText('This store is no longer listed.')).toBeOnTheScreen();
 });
+
+it('lists wishlist variants first and marks them', async () => {
+  const serena = buildVariant({ id: 'variant-serena', name: 'Serena' });
+  mockList('/me/wishlist', [serena]);
+
+  await renderStore(
+    buildStore({ brands: [...stockedStore.brands, { variant: serena, confirmedAt: NOW }] }),
+  );
+
+  const [firstTile, secondTile] = screen.getAllByRole('button', { name: /^Canarias/ });
+  expect(firstTile).toHaveAccessibleName(/^Canarias Serena.*To try$/);
+  expect(secondTile).not.toHaveAccessibleName(/To try/);
+});
