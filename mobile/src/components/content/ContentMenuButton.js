@@ -8,7 +8,7 @@ import { IconButton, useActionSheet } from '../ui';
  */
 export function ContentMenuButton({
   title,
-  actions,
+  actions = [],
   variant = 'plain',
   color = 'onSurfaceVariant',
 }) {

@@ -6,8 +6,8 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { ContentMenuButton } from '../content/ContentMenuButton';
 import { useActionSheet, useToast } from '../ui';
 
-/** @param {{post: import('../../api/posts').Post, extraActions?: object[], onDeleted?: () => void}} props */
-export function PostMenuButton({ post, extraActions = [], onDeleted }) {
+/** @param {{post: import('../../api/posts').Post, extraActions?: object[], onRemoved?: () => void}} props */
+export function PostMenuButton({ post, extraActions = [], onRemoved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useActionSheet();
@@ -21,7 +21,7 @@ export function PostMenuButton({ post, extraActions = [], onDeleted }) {
       message: t(`posts.${post.type}.deleteMessage`),
       confirmLabel: t('common.delete'),
       onConfirm: async () => {
-        if (await showResult(deletePost(post.id), t(`posts.${post.type}.deleted`))) onDeleted?.();
+        if (await showResult(deletePost(post.id), t(`posts.${post.type}.deleted`))) onRemoved?.();
       },
     });
   }
@@ -42,5 +42,13 @@ export function PostMenuButton({ post, extraActions = [], onDeleted }) {
       onPress: confirmDeletion,
     });
   }
-  return <ContentMenuButton title={t(`posts.${post.type}.title`)} actions={actions} />;
+  return (
+    <ContentMenuButton
+      title={t(`posts.${post.type}.title`)}
+      target={post}
+      author={post.author}
+      actions={actions}
+      onBlocked={onRemoved}
+    />
+  );
 }

@@ -4,12 +4,14 @@ import badges from './badges.json';
 import blocks from './blocks.json';
 import brandOptions from './brandOptions.json';
 import catalog from './catalog.json';
+import catalogForm from './catalogForm.json';
 import checkins from './checkins.json';
 import comments from './comments.json';
 import common from './common.json';
 import follows from './follows.json';
 import guide from './guide.json';
 import media from './media.json';
+import moderation from './moderation.json';
 import notifications from './notifications.json';
 import offline from './offline.json';
 import passwords from './passwords.json';
@@ -34,12 +36,14 @@ export default [
   blocks,
   brandOptions,
   catalog,
+  catalogForm,
   checkins,
   comments,
   common,
   follows,
   guide,
   media,
+  moderation,
   notifications,
   offline,
   passwords,
