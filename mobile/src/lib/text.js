@@ -3,7 +3,7 @@ export function countCharacters(text) {
   return [...text].length;
 }
 
-function normalizeText(text) {
+export function normalizeText(text) {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

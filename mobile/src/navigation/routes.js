@@ -4,6 +4,7 @@ import { catalogRoutes } from '../screens/catalog/routes';
 import { checkinRoutes } from '../screens/checkins/routes';
 import { guideRoutes } from '../screens/guide/routes';
 import { mediaRoutes } from '../screens/media/routes';
+import { moderationRoutes } from '../screens/moderation/routes';
 import { notificationRoutes } from '../screens/notifications/routes';
 import { postRoutes } from '../screens/posts/routes';
 import { recommendationRoutes } from '../screens/recommendations/routes';
@@ -30,6 +31,7 @@ export const STACK_ROUTES = [
   ...checkinRoutes,
   ...guideRoutes,
   ...mediaRoutes,
+  ...moderationRoutes,
   ...notificationRoutes,
   ...postRoutes,
   ...recommendationRoutes,

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BrandActions } from './BrandActions';
+import { BrandMenuButton } from './BrandMenuButton';
 import { BrandOverview } from './BrandOverview';
+import { EntryStatusNotice } from './EntryStatusNotice';
 import { ShareBrandButton } from './ShareBrandButton';
 import { VariantChips } from './VariantChips';
 import { useGetBrandQuery } from '../../api/catalog';
@@ -58,6 +60,7 @@ export function BrandDetailScreen({ navigation, route }) {
       <ScreenHeader>
         {variant && <WishlistButton variant={variant} />}
         {brand && <ShareBrandButton brand={brand} />}
+        {brand && <BrandMenuButton brand={brand} variant={variant} />}
       </ScreenHeader>
       <ScrollContent onRefresh={refreshScreen}>
         <QueryView query={brandQuery} skeleton={<BrandSkeleton />}>
@@ -65,6 +68,7 @@ export function BrandDetailScreen({ navigation, route }) {
             <>
               <OfflineBanner />
               <BrandOverview brand={brand} variant={variant} />
+              <EntryStatusNotice brand={brand} variant={variant} />
               {variant && (
                 <>
                   <VariantChips

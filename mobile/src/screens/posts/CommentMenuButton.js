@@ -26,6 +26,11 @@ export function CommentMenuButton({ comment, postAuthorId }) {
       }),
   };
   return (
-    <ContentMenuButton title={t('comments.menuTitle')} actions={canDelete ? [deleteAction] : []} />
+    <ContentMenuButton
+      title={t('comments.menuTitle')}
+      target={{ type: 'comment', id: comment.id }}
+      author={comment.author}
+      actions={canDelete ? [deleteAction] : []}
+    />
   );
 }

@@ -24,7 +24,7 @@ export function PostDetailCard({ post, onPressComments }) {
   return (
     <Card role="article">
       <PostHeader post={post}>
-        <PostMenuButton post={post} onDeleted={navigation.goBack} />
+        <PostMenuButton post={post} onRemoved={navigation.goBack} />
       </PostHeader>
       <PostBody
         post={post}

@@ -16,10 +16,12 @@ import {
 import { useApiForm } from '../../hooks/useApiForm';
 
 const COMMON_REASONS = ['spam', 'offensive', 'other'];
-const REASONS_BY_TARGET_TYPE = { store: ['closed', 'incorrect', 'duplicate', ...COMMON_REASONS] };
+const LISTING_REASONS = ['incorrect', 'duplicate', ...COMMON_REASONS];
+const REASONS_BY_TARGET_TYPE = { store: ['closed', ...LISTING_REASONS], brand: LISTING_REASONS };
 
-function ReasonField({ control, reasons }) {
+function ReasonField({ control, targetType }) {
   const { t } = useTranslation();
+  const reasons = REASONS_BY_TARGET_TYPE[targetType] ?? COMMON_REASONS;
   const { field, fieldState } = useController({
     control,
     name: 'reason',
@@ -33,7 +35,7 @@ function ReasonField({ control, reasons }) {
           <ChoiceRow
             key={reason}
             role="radio"
-            title={t(`reports.reasons.${reason}`)}
+            title={t(`reports.reasons.${reason}`, { context: targetType })}
             isSelected={reason === field.value}
             onPress={() => field.onChange(reason)}
           />
@@ -61,10 +63,7 @@ export function ReportScreen({ route }) {
   return (
     <FormScreen title={t('reports.title')} form={form} submitLabel={t('reports.send')}>
       <SectionHeader title={t('reports.question')} />
-      <ReasonField
-        control={form.control}
-        reasons={REASONS_BY_TARGET_TYPE[targetType] ?? COMMON_REASONS}
-      />
+      <ReasonField control={form.control} targetType={targetType} />
       <FormTextField
         multiline
         control={form.control}

@@ -20,7 +20,9 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 function HeaderActions({ ronda }) {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const { menuActions, requestLeave } = useRondaActions(ronda);
+  const owner = [user, ...ronda.memberPreview].find((member) => member?.id === ronda.ownerId);
   return (
     <>
       {ronda.role && (
@@ -31,7 +33,13 @@ function HeaderActions({ ronda }) {
           onPress={requestLeave}
         />
       )}
-      <ContentMenuButton variant="filled" title={ronda.name} actions={menuActions} />
+      <ContentMenuButton
+        variant="filled"
+        title={ronda.name}
+        target={{ type: 'ronda', id: ronda.id }}
+        author={owner}
+        actions={menuActions}
+      />
     </>
   );
 }
@@ -62,7 +70,8 @@ export function RondaDetailScreen({ route }) {
   const user = useCurrentUser();
   const rondaQuery = useGetRondaQuery(route.params.rondaId, { refetchOnMountOrArgChange: true });
   // The cached role outlives an expired session, a removal and the Ronda itself.
-  const ronda = user && rondaQuery.error?.status !== 404 ? rondaQuery.currentData : undefined;
+  const cachedRonda = rondaQuery.error?.status === 404 ? undefined : rondaQuery.currentData;
+  const ronda = cachedRonda && !user ? { ...cachedRonda, role: null } : cachedRonda;
 
   return (
     <Screen>

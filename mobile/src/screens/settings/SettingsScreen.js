@@ -41,6 +41,14 @@ export function SettingsScreen({ navigation }) {
               title={t('blocks.title')}
               onPress={() => navigation.navigate('BlockedUsers')}
             />
+            {user.isModerator && (
+              <ListRow
+                hasChevron
+                icon="shield-checkmark-outline"
+                title={t('moderation.title')}
+                onPress={() => navigation.navigate('Moderation')}
+              />
+            )}
           </ListGroup>
         )}
         <SectionHeader title={t('settings.preferences')} />

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMediaPicker } from '../../components/media/useMediaPicker';
+import { VideoPreview } from '../../components/media/VideoPreview';
 import {
   AppText,
   Card,
@@ -15,9 +15,7 @@ import {
   Row,
   Touchable,
 } from '../../components/ui';
-import { useMediaSource } from '../../hooks/useMediaSource';
 import { MAX_VIDEO_SECONDS } from '../../lib/mediaLimits';
-import { useServices } from '../../services/ServicesContext';
 import { artColors, createThemedStyles, radii, spacing } from '../../theme';
 
 const PREVIEW_HEIGHT_FRACTION = 0.48;
@@ -75,24 +73,6 @@ function PhotoPreview({ uri }) {
         label={t('stories.preview')}
         contentFit="contain"
         style={StyleSheet.absoluteFill}
-      />
-    </>
-  );
-}
-
-function VideoPreview({ uri }) {
-  const { t } = useTranslation();
-  const { VideoPlayer } = useServices();
-  const source = useMediaSource(uri);
-  const [isPaused, setIsPaused] = useState(false);
-  return (
-    <>
-      <VideoPlayer isLooping source={source} isPaused={isPaused} />
-      <IconButton
-        variant="floating"
-        icon={isPaused ? 'play' : 'pause'}
-        label={isPaused ? t('stories.play') : t('stories.pause')}
-        onPress={() => setIsPaused(!isPaused)}
       />
     </>
   );

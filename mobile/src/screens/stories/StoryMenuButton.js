@@ -34,5 +34,13 @@ export function StoryMenuButton({ story }) {
       onPress: confirmRemoval,
     });
   }
-  return <ContentMenuButton title={t('stories.title')} actions={actions} color={artColors.paper} />;
+  return (
+    <ContentMenuButton
+      title={t('stories.title')}
+      target={{ type: 'story', id: story.id }}
+      author={story.author}
+      actions={actions}
+      color={artColors.paper}
+    />
+  );
 }

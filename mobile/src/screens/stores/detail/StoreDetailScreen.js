@@ -85,7 +85,7 @@ export function StoreDetailScreen({ navigation, route }) {
           label={t('common.back')}
           onPress={navigation.goBack}
         />
-        {store && <StoreMenuButton store={store} onReport={openReport} />}
+        {store && <StoreMenuButton store={store} />}
       </Row>
       <ScrollContent onRefresh={storeQuery.refetch}>
         <QueryView query={storeQuery} skeleton={<StoreSkeleton />}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ContentMenuButton } from '../../../components/content/ContentMenuButton';
 import { useShare } from '../../../hooks/useShare';
 
-export function StoreMenuButton({ store, onReport }) {
+export function StoreMenuButton({ store }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shareText = useShare();
@@ -22,9 +22,13 @@ export function StoreMenuButton({ store, onReport }) {
       icon: 'share-outline',
       onPress: () => shareText(shareLines.join('\n')),
     },
-    { label: t('stores.reportProblem'), icon: 'flag-outline', onPress: onReport },
   ];
   return (
-    <ContentMenuButton variant="floating" title={store.name} actions={actions.filter(Boolean)} />
+    <ContentMenuButton
+      variant="floating"
+      title={store.name}
+      target={{ type: 'store', id: store.id }}
+      actions={actions.filter(Boolean)}
+    />
   );
 }
