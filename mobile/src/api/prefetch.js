@@ -22,6 +22,8 @@ export function prefetchOfflineData(userId) {
     if (!userId) return;
     dispatch(prefetchQuery('listRecentVariants'));
     dispatch(prefetchQuery('listJoinedRondas'));
+    dispatch(prefetchQuery('listRecommendations'));
+    dispatch(prefetchQuery('listWishlist'));
     dispatch(prefetchProfile(userId));
     dispatch(prefetchQuery('listUserReviews', userId));
   };

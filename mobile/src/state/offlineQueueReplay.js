@@ -1,3 +1,4 @@
+import { badgesEarned } from './earnedBadgesSlice';
 import {
   selectIsQueued,
   selectNextPendingPost,
@@ -6,10 +7,10 @@ import {
   sendingStarted,
 } from './offlineQueueSlice';
 import { removeQueuedPost, updateQueuedPost } from './offlineQueueThunks';
+import { inspectPostedReview } from './reviewReplay';
 import { uploadAttachment } from '../api/media';
 import { prependToFeed, sendSubmission } from '../api/postSubmissions';
-import { fetchUserReview } from '../api/reviews';
-import { getQueuedPhoto, getReviewFingerprint } from '../lib/queuedPosts';
+import { getQueuedPhoto } from '../lib/queuedPosts';
 
 // A post that always crashes the server must not block the queue forever.
 const MAX_SERVER_ERROR_COUNT = 5;
@@ -20,25 +21,17 @@ function isRefusal({ status }) {
   return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }
 
-/** Refuses a review that would replace a version unknown to this phone. A retry replaces it. */
-async function refuseConflictingReview(post, dispatch) {
-  const review = await dispatch(fetchUserReview(post.accountId, post.variant.id)).unwrap();
-  if (!review || post.knownFingerprints.includes(getReviewFingerprint(review))) return false;
-  await dispatch(
-    updateQueuedPost(post, {
-      refusal: { code: 'review_conflict', postId: review.id },
-      knownFingerprints: [...post.knownFingerprints, getReviewFingerprint(review)],
-    }),
-  );
-  return true;
-}
-
 /** Resolves to the outcome: "posted", "refused" or "skipped". Rejects with an `ApiError`. */
 function sendQueuedPost(post) {
   return async (dispatch, getState, { documentFiles }) => {
-    if (post.type === 'review' && (await refuseConflictingReview(post, dispatch))) return 'refused';
+    const { conflictFields, missedBadges } =
+      post.type === 'review' ? await dispatch(inspectPostedReview(post)) : {};
+    if (conflictFields) {
+      await dispatch(updateQueuedPost(post, conflictFields));
+      return 'refused';
+    }
 
-    // Checked before each request, because a request takes the token of the current account.
+    // Checked after each wait, because requests and the store belong to the current account.
     const isQueued = () => selectIsQueued(getState(), post);
     if (!isQueued()) return 'skipped';
     const photo = getQueuedPhoto(post, documentFiles);
@@ -47,7 +40,9 @@ function sendQueuedPost(post) {
 
     if (!isQueued()) return 'skipped';
     const response = await dispatch(sendSubmission(post, { mediaId })).unwrap();
-    if (isQueued()) dispatch(prependToFeed(response.post));
+    if (!isQueued()) return 'skipped';
+    dispatch(prependToFeed(response.post));
+    if (missedBadges) dispatch(badgesEarned(missedBadges));
     await dispatch(removeQueuedPost(post));
     return 'posted';
   };

@@ -10,7 +10,7 @@ import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
  * @property {import('../api/media').Attachment | null} photo
  * @property {import('../api/schema').VariantSummary} variant
  * @property {{id: string, name: string} | null} [store]
- * @property {string[]} [knownFingerprints] The versions of a review that it may replace.
+ * @property {string[]} [knownFingerprints] The versions of a review that it may replace, then its own.
  */
 
 /**

@@ -4,7 +4,15 @@ import { containsPosts, findCachedData, identifyEntry, trimData } from './respon
 import { baseApi } from '../api/baseApi';
 
 // After these mutations, a cached list could show a post that the user has removed from view.
-const POST_REMOVAL_ENDPOINTS = ['blockUser', 'deletePost'];
+const POST_REMOVAL_ENDPOINTS = [
+  'applyDecision',
+  'blockUser',
+  'deletePost',
+  'deleteRonda',
+  'leaveRonda',
+  'mergeListings',
+  'removeRondaPost',
+];
 
 /**
  * Copies responses into `responseCache`, and gives a query that starts without data its cached

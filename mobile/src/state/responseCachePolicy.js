@@ -1,7 +1,15 @@
 import { getPagedItems } from '../api/pagedQuery';
 
-// Store and city searches must stay out of these lists: their arguments hold the user's position.
-const PINNED_ENDPOINTS = ['listBrands', 'listFeed', 'listJoinedRondas', 'listRecentVariants'];
+// A query whose argument holds a position, such as a store search, must stay out of these lists.
+const PINNED_ENDPOINTS = [
+  'getStatistics',
+  'listBrands',
+  'listFeed',
+  'listJoinedRondas',
+  'listRecentVariants',
+  'listRecommendations',
+  'listWishlist',
+];
 const OWN_PROFILE_ENDPOINTS = [
   'getCalendar',
   'getProfile',
@@ -14,6 +22,7 @@ const VIEWED_ENDPOINTS = [
   'getBrand',
   'getRonda',
   'getStore',
+  'getTasteMatch',
   'listRondaPosts',
   'listStories',
   'listVariantReviews',
@@ -33,10 +42,10 @@ export function containsPosts({ endpointName }) {
 
 /** Returns the fields that identify a query's cache entry, or null if the query is not cached. */
 export function identifyEntry({ endpointName, originalArgs }, accountId) {
+  // A pinned key omits the argument, so that an entry for `today` is still found on a later day.
   const identity = { key: `${accountId}:${endpointName}`, accountId, endpointName, isPinned: true };
   if (PINNED_ENDPOINTS.includes(endpointName)) return identity;
   if (OWN_PROFILE_ENDPOINTS.includes(endpointName)) {
-    // The key omits the calendar's `today`, so that the entry is still found on a later day.
     const isOwn = (originalArgs.userId ?? originalArgs) === accountId;
     return isOwn && !originalArgs.date ? identity : null;
   }

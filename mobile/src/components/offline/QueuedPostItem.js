@@ -69,7 +69,11 @@ export function QueuedPostItem({ post, author }) {
             </AppText>
           </Column>
         </Row>
-        {!refusal && <PendingMenuButton post={post} />}
+        {!refusal && (
+          <Column style={styles.menu}>
+            <PendingMenuButton post={post} />
+          </Column>
+        )}
       </Row>
       <PostBody
         post={{ ...request, type, variant, store, author, photoUrl }}
@@ -82,5 +86,7 @@ export function QueuedPostItem({ post, author }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderStyle: 'dashed', borderColor: colors.secondary },
+  // Centers the 44 pt button on the tag.
+  menu: { alignSelf: 'flex-start', marginTop: -10 },
   refused: { borderColor: colors.error },
 }));
