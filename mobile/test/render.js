@@ -2,11 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { buildAccount } from './factories';
+import { createFakeServices } from './fakeServices';
 import { AppProviders } from '../src/AppProviders';
 import { signedIn } from '../src/state/authSlice';
 import { createAppStore } from '../src/state/store';
-import { buildAccount } from './factories';
-import { createFakeServices } from './fakeServices';
 
 const Stack = createNativeStackNavigator();
 
@@ -25,9 +25,14 @@ export function advanceTime(durationMs = 100) {
  */
 export async function renderWithProviders(
   element,
-  { user = buildAccount(), services = createFakeServices(), actions = [], initialState } = {},
+  {
+    user = buildAccount(),
+    services = createFakeServices(),
+    store = createAppStore(services),
+    actions = [],
+    initialState,
+  } = {},
 ) {
-  const store = createAppStore(services);
   if (user) store.dispatch(signedIn({ token: 'session-token', user }));
   actions.forEach((action) => store.dispatch(action));
 

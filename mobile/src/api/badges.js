@@ -9,3 +9,8 @@ export const { useListBadgesQuery } = baseApi.injectEndpoints({
     }),
   }),
 });
+
+/** A thunk that always asks the server. */
+export function fetchBadges(userId) {
+  return baseApi.endpoints.listBadges.initiate(userId, { forceRefetch: true, subscribe: false });
+}

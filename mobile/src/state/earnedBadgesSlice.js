@@ -5,6 +5,7 @@ export const earnedBadgesSlice = createSlice({
   name: 'earnedBadges',
   initialState: [],
   reducers: {
+    badgesEarned: (badges, { payload }) => [...badges, ...payload],
     badgeShown: (badges) => badges.slice(1),
   },
   extraReducers: (builder) => {
@@ -15,4 +16,4 @@ export const earnedBadgesSlice = createSlice({
   },
 });
 
-export const { badgeShown } = earnedBadgesSlice.actions;
+export const { badgesEarned, badgeShown } = earnedBadgesSlice.actions;

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { useFindUserReviewQuery } from '../../api/reviews';
 import { Button, IconButton, Row, ScreenFooter } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { getReviewKey } from '../../lib/queuedPosts';
 import { useAuthGuard } from '../../navigation/AuthGuard';
+import { selectQueuedPost } from '../../state/offlineQueueSlice';
 
 export function BrandActions({ variantId }) {
   const { t } = useTranslation();
@@ -16,6 +19,7 @@ export function BrandActions({ variantId }) {
     { userId: user?.id, variantId },
     { skip: !user },
   );
+  const queuedReview = useSelector((state) => selectQueuedPost(state, getReviewKey(variantId)));
   const openForm = (routeName) => requireAuth(() => navigation.navigate(routeName, { variantId }));
 
   return (
@@ -29,7 +33,7 @@ export function BrandActions({ variantId }) {
         />
         <Button
           variant="secondary"
-          label={ownReview ? t('reviews.edit') : t('reviews.write')}
+          label={ownReview || queuedReview ? t('reviews.edit') : t('reviews.write')}
           onPress={() => openForm('WriteReview')}
           style={styles.button}
         />

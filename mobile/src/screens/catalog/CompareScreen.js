@@ -6,6 +6,7 @@ import { Comparison, SERIES_STYLES } from './Comparison';
 import { useGetVariantQuery } from '../../api/catalog';
 import { combineQueries } from '../../api/combineQueries';
 import { VariantPickerSheet } from '../../components/catalog/VariantPickerSheet';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import {
   EmptyState,
   QueryView,
@@ -40,6 +41,7 @@ export function CompareScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader title={t('compare.title')} />
       <ScrollContent>
+        <OfflineBanner />
         <Row align="stretch">
           <CompareSlot
             variant={first}

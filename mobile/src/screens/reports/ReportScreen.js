@@ -53,6 +53,7 @@ export function ReportScreen({ route }) {
 
   const form = useApiForm({
     defaultValues: { reason: null, details: '' },
+    draftKey: `report:${targetId}`,
     inlineErrorFields: ['details'],
     async onSubmit(values) {
       await createReport({ targetType, targetId, ...values }).unwrap();

@@ -12,6 +12,7 @@ function EditRondaForm({ ronda: { id, name, description, topic, visibility } }) 
   const [updateRonda] = useUpdateRondaMutation();
   const form = useApiForm({
     defaultValues: { name, description, topic, visibility },
+    draftKey: `ronda:${id}`,
     inlineErrorFields: ['name', 'description'],
     onSubmit: async (values) => {
       await updateRonda({ rondaId: id, ...values }).unwrap();

@@ -10,6 +10,7 @@ import {
   CHECKIN_BUTTON_CLEARANCE,
   FloatingCheckinButton,
 } from '../../components/checkins/FloatingCheckinButton';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { LivePostList } from '../../components/posts/LivePostList';
 import { MemberPreview } from '../../components/rondas/MemberPreview';
 import { StoryList } from '../../components/stories/StoryList';
@@ -67,6 +68,7 @@ export function RondaFeed({ ronda }) {
         bottomClearance={CHECKIN_BUTTON_CLEARANCE}
         header={
           <>
+            <OfflineBanner />
             <RondaOverview ronda={ronda} showsMemberCount={false} />
             <MemberActions ronda={ronda} />
             {!ronda.hidden && <StoryList rondaId={ronda.id} />}

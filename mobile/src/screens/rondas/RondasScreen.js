@@ -6,6 +6,7 @@ import { JoinedRondas } from './JoinedRondas';
 import { PublicRondaList } from './PublicRondaList';
 import { TopicFilter } from './TopicFilter';
 import { RONDA_TAGS, useListPublicRondasInfiniteQuery } from '../../api/rondas';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { Button, Column, IconButton, Screen, SectionHeader, TabHeader } from '../../components/ui';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useAuthGuard } from '../../navigation/AuthGuard';
@@ -48,6 +49,7 @@ export function RondasScreen({ navigation }) {
         emptyTitle={t('rondas.noneToDiscoverTitle')}
         header={
           <>
+            <OfflineBanner />
             <JoinedRondas />
             <Column gap="sm">
               <SectionHeader

@@ -10,6 +10,7 @@ import { StoreMenuButton } from './StoreMenuButton';
 import { StoreOverview } from './StoreOverview';
 import { useGetStoreQuery } from '../../../api/stores';
 import { EmptyStateArt } from '../../../components/art/EmptyStateArt';
+import { OfflineBanner } from '../../../components/offline/OfflineBanner';
 import { useOpenReport } from '../../../components/reports/useOpenReport';
 import { buildStoreMarker } from '../../../components/stores/StorePin';
 import {
@@ -91,6 +92,7 @@ export function StoreDetailScreen({ navigation, route }) {
         <QueryView query={storeQuery} skeleton={<StoreSkeleton />}>
           {() => (
             <Column gap="lg" style={styles.panel}>
+              <OfflineBanner />
               <StoreOverview store={store} />
               {store.status !== 'closed' && <StoreActions store={store} />}
               <StockSection store={store} />

@@ -12,6 +12,7 @@ export function StoreHoursScreen({ route }) {
   const [setStoreHours] = useSetStoreHoursMutation();
   const form = useApiForm({
     defaultValues: { hours: null },
+    draftKey: `store-hours:${route.params.storeId}`,
     async onSubmit({ hours }) {
       await setStoreHours({ storeId: route.params.storeId, hours }).unwrap();
       showToast(t('storeForm.updated'));
