@@ -7,9 +7,8 @@ import { getQueuedPhoto } from '../../lib/queuedPosts';
 import { useServices } from '../../services/ServicesContext';
 import { selectSendingRevision } from '../../state/offlineQueueSlice';
 import { createThemedStyles } from '../../theme';
-import { ContentMenuButton } from '../content/ContentMenuButton';
 import { PostBody } from '../posts/PostBody';
-import { AppText, Avatar, Card, Column, Row, Tag } from '../ui';
+import { AppText, Avatar, Card, Column, IconButton, Row, Tag, useActionSheet } from '../ui';
 import { RefusalActions } from './RefusalActions';
 import { useQueuedPostActions } from './useQueuedPostActions';
 
@@ -17,6 +16,7 @@ const PREVIEW_LINE_COUNT = 3;
 
 function PendingMenuButton({ post }) {
   const { t } = useTranslation();
+  const { showActions } = useActionSheet();
   const { editPost, confirmDiscard } = useQueuedPostActions(post);
   const editAction = { label: t('common.edit'), icon: 'create-outline', onPress: editPost };
   const discardAction = {
@@ -27,7 +27,15 @@ function PendingMenuButton({ post }) {
   };
   // A pending check-in may already be on the server, which would ignore an edit with the same ID.
   const actions = post.type === 'review' ? [editAction, discardAction] : [discardAction];
-  return <ContentMenuButton title={t(`posts.${post.type}.title`)} actions={actions} />;
+  return (
+    <IconButton
+      variant="plain"
+      icon="ellipsis-horizontal"
+      color="onSurfaceVariant"
+      label={t('common.moreOptions')}
+      onPress={() => showActions({ title: t(`posts.${post.type}.title`), actions })}
+    />
+  );
 }
 
 function useStatusText(post) {

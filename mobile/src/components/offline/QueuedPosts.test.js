@@ -39,6 +39,17 @@ it('shows the newest three posts until it is expanded', async () => {
   expect(screen.getByText('first')).toBeOnTheScreen();
 });
 
+it('discards a pending check-in from its menu', async () => {
+  await device.setIsOnline(false);
+  await device.renderApp();
+  await pressButton('More options');
+  await pressButton('Discard');
+
+  await pressButton('Discard');
+
+  expect(device.listQueuedIds()).toEqual([]);
+});
+
 it('warns before a sign-out discards a post', async () => {
   await device.setIsOnline(false);
   await device.renderApp();
