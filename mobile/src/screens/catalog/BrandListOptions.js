@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Carousel, Chip, useActionSheet } from '../../components/ui';
+import { VARIANT_STYLES } from '../../lib/catalogEntries';
 
 const SORT_KEYS = ['name', 'rating', 'reviewCount'];
-const VARIANT_STYLES = [null, 'traditional', 'elaborated', 'flavored', 'no_stems', 'other'];
 
 /** The first of `values` is the default; any other highlights the chip. */
 function MenuChip({ title, icon, values, selectedValue, formatValue, onChange }) {
@@ -41,7 +41,7 @@ export function BrandListOptions({ sortKey, variantStyle, onChangeSortKey, onCha
       <MenuChip
         title={t('brandOptions.style')}
         icon="leaf-outline"
-        values={VARIANT_STYLES}
+        values={[null, ...VARIANT_STYLES]}
         selectedValue={variantStyle}
         formatValue={(value) => t(value ? `variantStyles.${value}` : 'brandOptions.allStyles')}
         onChange={onChangeVariantStyle}

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { BrandsScreen } from './BrandsScreen';
 import { buildBrand } from '../../../test/factories';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { fillField, pressButton, pressControl, renderScreen } from '../../../test/render';
-import { BrandsScreen } from './BrandsScreen';
 
 const canarias = buildBrand();
 const taragui = buildBrand({ id: 'brand-taragui', name: 'Taragüí', country: 'AR' });
