@@ -14,10 +14,11 @@ export const { useListCommentsInfiniteQuery, useCreateCommentMutation, useDelete
         providesTags: (_data, _error, postId) => [{ type: 'Comments', id: postId }],
       }),
       createComment: build.mutation({
-        query: ({ postId, text }) => ({
+        /** @param {import('./schema').CommentRequest & {postId: string}} argument */
+        query: ({ postId, ...data }) => ({
           method: 'POST',
           url: `/posts/${postId}/comments`,
-          data: { text },
+          data,
         }),
         invalidatesTags: invalidateComments,
       }),

@@ -22,7 +22,7 @@ async def create_comment(
     now: CurrentTime,
 ) -> CommentResponse:
     return await service.create_comment(
-        db_session, rate_limiter, post_id=post_id, author_id=user.id, text=body.text, now=now
+        db_session, rate_limiter, post_id=post_id, author_id=user.id, body=body, now=now
     )
 
 

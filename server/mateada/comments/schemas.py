@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -9,7 +9,10 @@ from mateada.users.schemas import UserSummary
 
 
 class CommentRequest(Schema):
+    """Repeating a request with the same `idempotencyKey` and `text` returns the first comment."""
+
     text: Annotated[UserText, Field(min_length=1, max_length=500)]
+    idempotency_key: UUID = Field(default_factory=uuid4)
 
 
 class CommentResponse(Schema):

@@ -1,11 +1,12 @@
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import bindparam, delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mateada.comments.models import Comment
-from mateada.comments.schemas import CommentResponse
+from mateada.comments.schemas import CommentRequest, CommentResponse
 from mateada.core.errors import ForbiddenError, NotFoundError
 from mateada.core.events import EventType, publish_event
 from mateada.core.pagination import AnyRow, Page, PageRequest, fetch_page, paginate_by_time
@@ -20,6 +21,7 @@ from mateada.visibility.users import VIEWER_ID
 
 COMMENT_LIMIT = RateLimit("comments", max_attempts=30, window=timedelta(minutes=10))
 
+INSERT_STATEMENT = insert(Comment).on_conflict_do_nothing().returning(Comment.id)
 VISIBLE_COMMENTS = (
     select(*Comment.__table__.columns, *USER_SUMMARY_COLUMNS)
     .join_from(Comment, User)
@@ -60,19 +62,26 @@ async def create_comment(
     *,
     post_id: UUID,
     author_id: UUID,
-    text: str,
+    body: CommentRequest,
     now: datetime,
 ) -> CommentResponse:
     await rate_limiter.count_attempt(COMMENT_LIMIT, author_id)
     await require_visible_post(db_session, post_id=post_id, viewer_id=author_id, lock=True)
-    comment = Comment(post_id=post_id, author_id=author_id, text=text, created_at=now)
-    db_session.add(comment)
-    await db_session.flush()
-    await publish_event(db_session, EventType.COMMENTS_CHANGED, post_id)
-    await notify_comment(
-        db_session, actor_id=author_id, post_id=post_id, comment_id=comment.id, now=now
-    )
-    row = await get_comment_row(db_session, comment_id=comment.id, viewer_id=author_id)
+    # The ID covers the text, so that a retry with edited text is not mistaken for a repeat.
+    comment_id = uuid5(author_id, f"comment/{post_id}/{body.idempotency_key}/{body.text}")
+    values = {
+        "id": comment_id,
+        "post_id": post_id,
+        "author_id": author_id,
+        "text": body.text,
+        "created_at": now,
+    }
+    if await db_session.scalar(INSERT_STATEMENT, values):
+        await publish_event(db_session, EventType.COMMENTS_CHANGED, post_id)
+        await notify_comment(
+            db_session, actor_id=author_id, post_id=post_id, comment_id=comment_id, now=now
+        )
+    row = await get_comment_row(db_session, comment_id=comment_id, viewer_id=author_id)
     return build_comment(row)
 
 

@@ -1,7 +1,7 @@
-async def post_comment(client, user, post, text="Salud!"):
+async def post_comment(client, user, post, text="Salud!", **fields):
     path = f"/posts/{post['id']}/comments"
-    return await client.post(path, json={"text": text}, headers=user.headers)
+    return await client.post(path, json={"text": text, **fields}, headers=user.headers)
 
 
-async def create_comment(client, user, post, text="Salud!"):
-    return (await post_comment(client, user, post, text)).raise_for_status().json()
+async def create_comment(client, user, post, text="Salud!", **fields):
+    return (await post_comment(client, user, post, text, **fields)).raise_for_status().json()

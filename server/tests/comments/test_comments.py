@@ -6,6 +6,8 @@ from mateada.comments.models import Comment
 from tests.comments.factories import create_comment, post_comment
 from tests.factories import get_item_values
 
+IDEMPOTENCY_KEY = "3f2b8c1e-5d4a-4b6f-9c7e-1a2b3c4d5e6f"
+
 
 @pytest.fixture
 async def review(factory, user, variant):
@@ -27,6 +29,28 @@ async def test_create_returns_trimmed_comment_with_author(client, other_user, re
     comment = await create_comment(client, other_user, review, "  Salud! \n")
 
     assert (comment["text"], comment["author"]["displayName"]) == ("Salud!", "Thiago")
+
+
+async def test_repeated_idempotency_key_creates_one_comment(client, user, review):
+    for _ in range(2):
+        await create_comment(client, user, review, "Salud!", idempotencyKey=IDEMPOTENCY_KEY)
+
+    assert await get_texts_and_count(client, review, user) == (["Salud!"], 1)
+
+
+async def test_repeated_idempotency_key_saves_edited_text(client, user, review):
+    await create_comment(client, user, review, "Salud", idempotencyKey=IDEMPOTENCY_KEY)
+
+    comment = await create_comment(client, user, review, "Salud!", idempotencyKey=IDEMPOTENCY_KEY)
+
+    assert comment["text"] == "Salud!"
+
+
+async def test_idempotency_key_is_scoped_to_its_author(client, user, other_user, review):
+    for author in (user, other_user):
+        await create_comment(client, author, review, "Salud!", idempotencyKey=IDEMPOTENCY_KEY)
+
+    assert await get_texts_and_count(client, review, user) == (["Salud!", "Salud!"], 2)
 
 
 async def test_comments_are_listed_newest_first(client, clock, user, review, comment):

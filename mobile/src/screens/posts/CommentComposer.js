@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,6 +31,8 @@ export function CommentComposer({ postId, inputRef, onPosted }) {
   const currentUser = useCurrentUser();
   const [createComment, { error, isLoading }] = useCreateCommentMutation();
   const [text, setText] = useState('');
+  // Changes only after a success, so that a retry after a lost response posts nothing twice.
+  const [idempotencyKey, setIdempotencyKey] = useState(randomUUID);
   // `isLoading` would update too late for the second tap of a double tap.
   const isSendingRef = useRef(false);
   const length = countCharacters(text.trim());
@@ -39,9 +42,10 @@ export function CommentComposer({ postId, inputRef, onPosted }) {
   async function sendComment() {
     if (isSendingRef.current) return;
     isSendingRef.current = true;
-    const { data: comment } = await createComment({ postId, text });
+    const { data: comment } = await createComment({ postId, text, idempotencyKey });
     isSendingRef.current = false;
     if (!comment) return;
+    setIdempotencyKey(randomUUID());
     // Keeps whatever was typed during the request.
     setText((currentText) => currentText.replace(text, ''));
     onPosted(comment.id);
