@@ -42,3 +42,15 @@ test('5. One review per variant', async ({ api, app }) => {
 
   await expect(app.getByRole('article')).toHaveText([/It grew on me\./]);
 });
+
+test('The focused review text stays in view when the viewport shrinks', async ({ api, app }) => {
+  await app.openVariant(await api.findUnreviewedVariant(), await api.createUser());
+  await app.pressButton('Write review');
+  const textField = app.getByRole('textbox', 'Your review');
+  await textField.click();
+
+  // The height that remains above a phone's keyboard.
+  await app.page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(textField).toBeInViewport({ ratio: 1 });
+});

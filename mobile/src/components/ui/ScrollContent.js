@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl } from 'react-native';
 
+import { FieldScrollView } from './FieldScrollView';
 import { useBottomInset } from './insets';
 import { Column } from './Layout';
 import { useToast } from './Toast';
@@ -52,8 +53,8 @@ export function useScrollProps({ onRefresh, bottomClearance = 0 } = {}) {
 export function ScrollContent({ onRefresh, children }) {
   const scrollProps = useScrollProps({ onRefresh });
   return (
-    <ScrollView {...scrollProps}>
+    <FieldScrollView {...scrollProps}>
       <Column>{children}</Column>
-    </ScrollView>
+    </FieldScrollView>
   );
 }

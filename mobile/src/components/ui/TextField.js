@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { useScrollIntoView } from './FieldScrollView';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { createThemedStyles, fontFamilies, radii, spacing, useTheme } from '../../theme';
@@ -32,6 +33,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useScrollIntoView(isFocused);
 
   function handleBlur() {
     setIsFocused(false);
@@ -46,6 +48,7 @@ export function TextField({
         </AppText>
       )}
       <View
+        ref={boxRef}
         style={[
           styles.box,
           isFilled && styles.filled,
