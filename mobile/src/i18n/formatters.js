@@ -23,16 +23,21 @@ export function createFormatters({ language, localeTag, measurementSystem, uses2
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
+  const clockOptions =
+    typeof uses24hourClock === 'boolean' ? { hourCycle: uses24hourClock ? 'h23' : 'h12' } : {};
   const timeFormat = new Intl.DateTimeFormat(localeTag, {
     hour: 'numeric',
     minute: '2-digit',
-    ...(typeof uses24hourClock === 'boolean' && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
+    ...clockOptions,
   });
   const dateFormats = {};
 
   /** @param {keyof DATE_STYLES} style */
   function formatDate(time, style) {
-    dateFormats[style] ??= new Intl.DateTimeFormat(localeTag, DATE_STYLES[style]);
+    dateFormats[style] ??= new Intl.DateTimeFormat(localeTag, {
+      ...DATE_STYLES[style],
+      ...clockOptions,
+    });
     return dateFormats[style].format(new Date(time));
   }
 

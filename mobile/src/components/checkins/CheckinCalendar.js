@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetCalendarQuery } from '../../api/checkins';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { formatLocalDate } from '../../lib/calendar';
 import { capitalizeText } from '../../lib/text';
@@ -17,7 +18,7 @@ export function CheckinCalendar({ userId }) {
   const { formatDate } = useLocale();
   const navigation = useNavigation();
   const [monthOffset, setMonthOffset] = useState(0);
-  const today = new Date();
+  const today = useCurrentMinute();
   const month = addMonths(startOfMonth(today), monthOffset);
   const calendarQuery = useGetCalendarQuery({ userId, today: formatLocalDate(today) });
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useLocale } from '../../i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { AppText, Avatar, Column, Row, Touchable } from '../ui';
+import { AppText, Avatar, Column, RelativeTime, Row, Touchable } from '../ui';
 import { useOpenProfile } from '../users/useOpenProfile';
 
 function describePost(t, post) {
@@ -15,7 +14,6 @@ function describePost(t, post) {
 /** `children` is the post's menu. @param {{post: import('../../api/posts').Post}} props */
 export function PostHeader({ post, children }) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useLocale();
   const openProfile = useOpenProfile();
   return (
     <Row>
@@ -26,7 +24,7 @@ export function PostHeader({ post, children }) {
             {post.author.displayName}
           </AppText>
           <AppText variant="caption" color="onSurfaceSubtle">
-            {describePost(t, post)} · {formatRelativeTime(post.consumedAt ?? post.createdAt)}
+            {describePost(t, post)} · <RelativeTime time={post.consumedAt ?? post.createdAt} />
           </AppText>
         </Column>
       </Touchable>

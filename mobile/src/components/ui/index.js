@@ -22,6 +22,7 @@ export { PagedList } from './PagedList';
 export { PickerField } from './PickerField';
 export { ProgressBar } from './ProgressBar';
 export { QueryView } from './QueryView';
+export { RelativeTime } from './RelativeTime';
 export { Screen, ScreenFooter } from './Screen';
 export { ScreenHeader, TabHeader } from './ScreenHeader';
 export { ScrollContent, useScrollProps } from './ScrollContent';

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { NOTIFICATION_ICONS } from './notificationIcons';
 import { PackTile } from '../../components/catalog/Pack';
-import { AppText, Avatar, Column, Icon, Row, Touchable } from '../../components/ui';
+import { AppText, Avatar, Column, Icon, RelativeTime, Row, Touchable } from '../../components/ui';
 import { useOpenProfile } from '../../components/users/useOpenProfile';
-import { useLocale } from '../../i18n/LocaleProvider';
 import { REACTION_EMOJIS } from '../../lib/reactions';
 import { createThemedStyles, fontFamilies, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 
@@ -32,7 +31,6 @@ function ActorAvatar({ notification: { actor, type, reactionKind } }) {
 /** @param {{notification: import('../../api/notifications').Notification, isNew: boolean}} props */
 export function NotificationRow({ notification, isNew }) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useLocale();
   const styles = useStyles();
   const navigation = useNavigation();
   const openProfile = useOpenProfile();
@@ -61,7 +59,7 @@ export function NotificationRow({ notification, isNew }) {
             {isNew && <View style={styles.unreadDot} />}
             <AppText variant="caption" color={isNew ? 'primary' : 'onSurfaceSubtle'}>
               {isNew && `${t('notifications.unread')} · `}
-              {formatRelativeTime(createdAt)}
+              <RelativeTime time={createdAt} />
             </AppText>
           </Row>
         </Column>

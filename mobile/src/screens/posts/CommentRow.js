@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CommentMenuButton } from './CommentMenuButton';
-import { AppText, Avatar, Column, Row, Tag, Touchable } from '../../components/ui';
+import { AppText, Avatar, Column, RelativeTime, Row, Tag, Touchable } from '../../components/ui';
 import { useOpenProfile } from '../../components/users/useOpenProfile';
-import { useLocale } from '../../i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 const AVATAR_SIZE = 30;
@@ -12,7 +11,6 @@ const AVATAR_SIZE = 30;
 /** @param {{comment: import('../../api/schema').CommentResponse, postAuthorId: string}} props */
 export function CommentRow({ comment, postAuthorId }) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useLocale();
   const openProfile = useOpenProfile();
   return (
     <Column gap="none" style={styles.comment}>
@@ -22,7 +20,8 @@ export function CommentRow({ comment, postAuthorId }) {
           <AppText variant="label">
             {comment.author.displayName}
             <AppText variant="caption" color="onSurfaceSubtle">
-              {` · ${formatRelativeTime(comment.createdAt)}`}
+              {' · '}
+              <RelativeTime time={comment.createdAt} />
             </AppText>
           </AppText>
         </Touchable>
