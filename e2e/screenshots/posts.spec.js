@@ -1,10 +1,8 @@
 import { expect, test } from '../support/fixtures';
 
 test('Write Review and Review Detail', async ({ api, app, captureScreen, t }) => {
-  await app.openVariant(
-    await api.findVariant('Rosamonte', 'Selección Especial'),
-    await api.createUser(),
-  );
+  const session = await api.createUser();
+  await app.openVariant(await api.findVariant('Rosamonte', 'Selección Especial'), session);
   await app.pressButton(t('reviews.write'));
   await app.selectOption(t('reviews.starCount', { count: 4 }));
   await app.fillField(
@@ -17,8 +15,10 @@ test('Write Review and Review Detail', async ({ api, app, captureScreen, t }) =>
   await app.pressButton(t('form.keepEditing'));
   await app.pressButton(t('reviews.post'));
 
-  await app.pressButton(/Smoky at first/);
-  await expect(app.getByText(t('reviews.saved'))).toBeHidden();
+  await expect(app.getByText(t('reviews.saved'))).toBeVisible();
+  // The list also holds the identical reviews of the other screenshot projects.
+  const { items } = await api.sendRequest('GET', `/users/${session.user.id}/reviews`, { session });
+  await app.openPath(`/posts/${items[0].id}`, session);
   await captureScreen('review-detail');
   await app.pressButton(t('common.moreOptions'));
   await captureScreen('review-menu');

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../../i18n/LocaleProvider';
+import { spacing } from '../../theme';
 import { AppText, Card, Column, ProgressBar, Row } from '../ui';
 import { BadgeArt } from './BadgeArt';
 
@@ -15,7 +17,7 @@ export function BadgeProgress({ badge, title }) {
       <Row gap="md">
         <BadgeArt badge={badge} size={48} />
         <Column gap="xs" flex={1}>
-          <Row wrap gap="none" justify="space-between">
+          <Row wrap gap="none" justify="space-between" style={styles.heading}>
             <AppText variant="rowTitle">{title ?? t(`badges.${code}.name`)}</AppText>
             <AppText variant="caption" color="onSurfaceSubtle">
               {earnedAt && formatDate(earnedAt, 'shortDate')}
@@ -32,3 +34,7 @@ export function BadgeProgress({ badge, title }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { columnGap: spacing.sm },
+});

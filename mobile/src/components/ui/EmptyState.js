@@ -1,10 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
 import { spacing } from '../../theme';
 import { EmptyStateArt } from '../art/EmptyStateArt';
+
+// In a shorter window, the regular layout puts the actions behind the tab bar.
+const MIN_REGULAR_WINDOW_HEIGHT = 650;
 
 /**
  * @param {object} props
@@ -13,11 +16,13 @@ import { EmptyStateArt } from '../art/EmptyStateArt';
  * @param {boolean} [props.isCompact] For a section of a screen.
  */
 export function EmptyState({ artwork = 'table', title, message, actions = [], isCompact = false }) {
+  const { height } = useWindowDimensions();
+  const isSmall = isCompact || height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <Column align="center" style={isCompact ? styles.compact : styles.regular}>
-      <EmptyStateArt composition={artwork} width={isCompact ? 120 : 230} />
+    <Column align="center" style={isSmall ? styles.compact : styles.regular}>
+      <EmptyStateArt composition={artwork} width={isSmall ? 120 : 230} />
       <Column gap="xs">
-        <AppText role="heading" variant={isCompact ? 'rowTitle' : 'heading'} align="center">
+        <AppText role="heading" variant={isSmall ? 'rowTitle' : 'heading'} align="center">
           {title}
         </AppText>
         {message && (
@@ -32,7 +37,7 @@ export function EmptyState({ artwork = 'table', title, message, actions = [], is
             <Button
               key={action.label}
               variant={index === 0 ? 'primary' : 'secondary'}
-              isCompact={isCompact}
+              isCompact={isSmall}
               style={styles.button}
               {...action}
             />
@@ -45,6 +50,6 @@ export function EmptyState({ artwork = 'table', title, message, actions = [], is
 
 const styles = StyleSheet.create({
   regular: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
-  button: { minWidth: 128 },
-  compact: { padding: spacing.sm },
+  button: { minWidth: 112 },
+  compact: { paddingVertical: spacing.sm },
 });

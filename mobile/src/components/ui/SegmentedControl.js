@@ -2,13 +2,14 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, useTheme } from '../../theme';
 
 const TRACK_PADDING = 3;
 
 /** @param {{label: string, options: {value: string, label: string}[], value: string, onChange: Function}} props */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
+  const selectedStyle = useTheme().scheme === 'dark' ? styles.darkSelected : styles.lightSelected;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -21,7 +22,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View style={[styles.segment, isSelected && selectedStyle]}>
               <AppText
                 variant="label"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
@@ -50,8 +51,11 @@ const useStyles = createThemedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 1,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: radii.control - TRACK_PADDING,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  lightSelected: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  // The dark `surface` is barely distinguishable from the track.
+  darkSelected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

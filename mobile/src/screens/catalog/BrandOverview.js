@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Pack } from '../../components/catalog/Pack';
 import { RatingStars } from '../../components/catalog/Rating';
@@ -6,21 +7,26 @@ import { AppText, Column, Row } from '../../components/ui';
 import { getFlagEmoji } from '../../i18n/countries';
 import { useLocale } from '../../i18n/LocaleProvider';
 
+// In a narrower window, a title such as "Aguantadora" would wrap inside the word.
+const MIN_TITLE_WINDOW_WIDTH = 360;
+
 /** @param {{brand: import('../../api/schema').BrandResponse, variant?: import('../../api/schema').VariantResponse}} props */
 export function BrandOverview({ brand, variant = { brand } }) {
   const { t } = useTranslation();
   const { formatCountry, formatRating, language } = useLocale();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_TITLE_WINDOW_WIDTH;
   // A brand that a user added is described in that user's language only.
   const description = brand.description[language] ?? Object.values(brand.description)[0];
 
   return (
     <Row gap="md">
-      <Pack variant={variant} height={136} />
+      <Pack variant={variant} height={isNarrow ? 112 : 136} />
       <Column gap="xs" flex={1}>
         <AppText variant="overline" color="onSurfaceVariant">
           {getFlagEmoji(brand.country)} {formatCountry(brand.country)}
         </AppText>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isNarrow ? 'subtitle' : 'title'}>
           {brand.name}
         </AppText>
         <Row wrap gap="xs">

@@ -18,7 +18,7 @@ export function CompareSlot({ variant, color, isDashed, onPress }) {
 
   if (!variant) {
     return (
-      <Card onPress={onPress} style={style}>
+      <Card onPress={onPress} style={[style, styles.empty]}>
         <Icon name="add-circle-outline" size={40} color={color} />
         <AppText variant="label" align="center">
           {t('brands.pickerTitle')}
@@ -53,9 +53,9 @@ const styles = StyleSheet.create({
     minHeight: 190,
     gap: 2,
     alignItems: 'center',
-    justifyContent: 'center',
     padding: spacing.md,
     borderWidth: 2,
   },
+  empty: { justifyContent: 'center' },
   variantName: { maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Pack } from '../../components/catalog/Pack';
 import { VariantPickerSheet } from '../../components/catalog/VariantPickerSheet';
@@ -18,9 +19,9 @@ import {
 import { getFullName } from '../../lib/catalog';
 import { createThemedStyles, spacing } from '../../theme';
 
-const CHOICE_WIDTH = 108;
+const MIN_CHOICE_WIDTH = 108;
 
-function VariantChoice({ variant, isSelected, onPress }) {
+function VariantChoice({ variant, width, isSelected, onPress }) {
   const styles = useStyles();
   return (
     <Card
@@ -28,15 +29,15 @@ function VariantChoice({ variant, isSelected, onPress }) {
       aria-label={getFullName(variant)}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.choice, isSelected && styles.selected]}
+      style={[styles.choice, { width }, isSelected && styles.selected]}
     >
       <Column align="center">
         <Pack variant={variant} height={76} />
       </Column>
-      <AppText variant="label" align="center" numberOfLines={1}>
+      <AppText variant="label" align="center">
         {variant.brand.name}
       </AppText>
-      <AppText variant="caption" color="onSurfaceVariant" align="center" numberOfLines={2}>
+      <AppText variant="caption" color="onSurfaceVariant" align="center">
         {variant.name}
       </AppText>
     </Card>
@@ -47,6 +48,7 @@ export function VariantField({ control, recentVariants }) {
   const { t } = useTranslation();
   const { openSheet } = useSheet();
   const carouselRef = useRef(null);
+  const choiceWidth = MIN_CHOICE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   const { field, fieldState } = useController({
     control,
     name: 'variant',
@@ -62,7 +64,7 @@ export function VariantField({ control, recentVariants }) {
       0,
       recentVariants.findIndex(({ id }) => id === variant.id),
     );
-    carouselRef.current?.scrollTo({ x: index * (CHOICE_WIDTH + spacing.sm), animated: false });
+    carouselRef.current?.scrollTo({ x: index * (choiceWidth + spacing.sm), animated: false });
   }
 
   const openPicker = () => openSheet(<VariantPickerSheet onSelect={selectSearchResult} />);
@@ -89,6 +91,7 @@ export function VariantField({ control, recentVariants }) {
             <VariantChoice
               key={variant.id}
               variant={variant}
+              width={choiceWidth}
               isSelected={variant.id === selectedId}
               onPress={() => field.onChange(variant)}
             />
@@ -101,6 +104,6 @@ export function VariantField({ control, recentVariants }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  choice: { width: CHOICE_WIDTH, gap: 0, padding: spacing.sm, borderWidth: 2 },
+  choice: { gap: 0, padding: spacing.sm, borderWidth: 2 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));
