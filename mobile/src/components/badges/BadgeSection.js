@@ -8,7 +8,7 @@ import { BadgeProgress } from './BadgeProgress';
 
 const MAX_BADGE_SIZE = 54;
 
-function BadgeShelf({ badges }) {
+function BadgeList({ badges }) {
   const { t } = useTranslation();
   const { openSheet } = useSheet();
   const size = Math.min(MAX_BADGE_SIZE, useWindowDimensions().width / (badges.length + 1));
@@ -53,7 +53,7 @@ export function BadgeSection({ userId }) {
   const badgesQuery = useListBadgesQuery(userId);
   return (
     <QueryView isCompact query={badgesQuery} skeleton={<Skeleton height={90} />}>
-      {(badges) => <BadgeShelf badges={badges} />}
+      {(badges) => <BadgeList badges={badges} />}
     </QueryView>
   );
 }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Animated, View } from 'react-native';
+import { Animated } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme';
-import { AppText, Avatar, Icon, Row, Touchable } from '../ui';
+import { AppText, Icon, Touchable } from '../ui';
 import { useEntranceAnimation } from '../ui/useEntranceAnimation';
-
-const MAX_AVATAR_COUNT = 3;
+import { AvatarStack } from '../users/AvatarStack';
 
 /** @param {{posts: import('../../api/posts').Post[], onPress: () => void}} props */
 export function NewPostsPill({ posts, onPress }) {
@@ -17,13 +16,7 @@ export function NewPostsPill({ posts, onPress }) {
     <Animated.View style={[styles.container, animation]}>
       <Touchable aria-label={t('notifications.newPosts')} onPress={onPress} style={styles.pill}>
         <Icon name="arrow-up" size={18} color="onPrimary" />
-        <Row gap="none" style={styles.avatars}>
-          {authors.slice(0, MAX_AVATAR_COUNT).map((author) => (
-            <View key={author.id} style={styles.avatarBorder}>
-              <Avatar user={author} size={26} />
-            </View>
-          ))}
-        </Row>
+        <AvatarStack users={authors} />
         <AppText variant="label" color="onPrimary">
           {t('notifications.newPosts')}
         </AppText>
@@ -44,12 +37,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
-  },
-  avatars: { paddingLeft: spacing.sm },
-  avatarBorder: {
-    marginLeft: -spacing.sm,
-    borderWidth: 1.5,
-    borderRadius: radii.full,
-    borderColor: colors.onPrimary,
   },
 }));
