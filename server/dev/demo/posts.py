@@ -1,5 +1,6 @@
 import json
 from datetime import datetime, timedelta
+from itertools import pairwise
 from pathlib import Path
 from random import Random
 
@@ -20,6 +21,10 @@ BESTSELLER_SLUGS = [
     "taragui-con-palo",
     "amanda-tradicional",
 ]
+SECOND_CHECKIN_PROBABILITY = 0.35
+# Badges are awarded after each batch of a user's posts. Doing so after every post loads slowly.
+BATCH_START_INDEXES = [0, 1, 8, 20, 40, 65]
+LAST_BATCH_SIZE = 8
 
 
 def choose_tried_slugs(random: Random, user: DemoUser) -> list[str]:
@@ -50,7 +55,9 @@ def build_review(random: Random, user: DemoUser, slug: str, now: datetime) -> Po
     )
 
 
-def build_checkin(random: Random, user: DemoUser, slug: str, days_ago: int, now: datetime) -> Post:
+def build_checkin(
+    random: Random, user: DemoUser, slug: str, days_ago: int, now: datetime, id_suffix: str = ""
+) -> Post:
     local_day = now.astimezone(CITY_TIME_ZONES[user.city]) - timedelta(days=days_ago)
     consumed_at = local_day.replace(
         hour=random.choice([7, 8, 8, 9, 10, 13, 16, 17, 18, 21]), minute=random.randrange(60)
@@ -59,7 +66,7 @@ def build_checkin(random: Random, user: DemoUser, slug: str, days_ago: int, now:
     if days_ago == 0:
         consumed_at = min(consumed_at, recent_time)
     return Post(
-        id=derive_demo_id(f"checkin.{user.key}.{days_ago}"),
+        id=derive_demo_id(f"checkin.{user.key}.{days_ago}{id_suffix}"),
         type=PostType.CHECKIN,
         author_id=user.id,
         variant_id=VARIANTS[slug].id,
@@ -82,22 +89,30 @@ def build_user_posts(user: DemoUser, now: datetime) -> list[Post]:
     daily_probability = random.uniform(0.15, 0.6)
     streak_length = 6 if user is DEMO_USERS[0] else random.randint(0, 3)
     for days_ago in range(HISTORY_DAY_COUNT):
-        if days_ago < streak_length or (
+        has_checkin = days_ago < streak_length or (
             days_ago > streak_length and random.random() < daily_probability
-        ):
-            slug = (
-                user.favorite_variant_slug if random.random() < 0.45 else random.choice(tried_slugs)
-            )
-            posts.append(build_checkin(random, user, slug, days_ago, now))
-    return posts
+        )
+        if not has_checkin:
+            continue
+        slug = user.favorite_variant_slug if random.random() < 0.45 else random.choice(tried_slugs)
+        posts.append(build_checkin(random, user, slug, days_ago, now))
+        day_random = Random(f"{user.key}.{days_ago}")
+        if days_ago > 0 and day_random.random() < SECOND_CHECKIN_PROBABILITY:
+            slug = day_random.choice(tried_slugs)
+            posts.append(build_checkin(day_random, user, slug, days_ago, now, id_suffix=".second"))
+    return sorted(posts, key=lambda post: post.created_at)
 
 
 async def create_demo_posts(context: DemoContext) -> None:
+    db_session = context.db_session
     for user in DEMO_USERS:
         posts = build_user_posts(user, context.now)
-        context.db_session.add_all(posts)
-        latest_post = max(posts, key=lambda post: post.created_at)
-        await award_post_badges(
-            context.db_session, user_id=user.id, post_id=latest_post.id, now=latest_post.created_at
-        )
-    await refresh_variant_ratings(context.db_session, [variant.id for variant in VARIANTS.values()])
+        boundaries = sorted({*BATCH_START_INDEXES, len(posts) - LAST_BATCH_SIZE, len(posts)})
+        for start_index, end_index in pairwise(boundaries):
+            if batch := posts[start_index:end_index]:
+                db_session.add_all(batch)
+                await db_session.flush()
+                await award_post_badges(
+                    db_session, user_id=user.id, post_id=batch[-1].id, now=batch[-1].created_at
+                )
+    await refresh_variant_ratings(db_session, [variant.id for variant in VARIANTS.values()])
