@@ -12,6 +12,7 @@ from mateada.catalog.models import Brand, CatalogEntry, CatalogStatus, Variant
 from mateada.catalog.schemas import BrandRequest, VariantRequest, VariantResponse
 from mateada.catalog.variants import get_variant
 from mateada.core.rate_limits import RateLimit, RateLimiter
+from mateada.users.models import User
 from mateada.visibility.catalog import is_entry_listed
 
 SUBMISSION_LIMIT = RateLimit("catalog submissions", max_attempts=20, window=timedelta(days=1))
@@ -83,6 +84,8 @@ async def create_variant(
 ) -> VariantResponse:
     """Reuses a listed brand or variant of the same name, so a retry adds nothing."""
     await rate_limiter.count_attempt(SUBMISSION_LIMIT, user_id)
+    # The lock makes a concurrent retry find the rows that this request inserts.
+    await db_session.get_one(User, user_id, with_for_update={"key_share": True})
     brand_id = await find_or_create_brand(db_session, body=body.brand, user_id=user_id, now=now)
     variant_id = await find_listed_id(
         db_session, Variant, Variant.brand_id == brand_id, name=body.name, user_id=user_id

@@ -5,6 +5,7 @@ import pytest
 
 from mateada.core.database import Base
 from mateada.moderation.merge_references import MERGE_REFERENCES
+from tests.moderation.factories import build_target, post_report
 
 
 @pytest.mark.parametrize("target_type", ["store", "brand", "variant"])
@@ -57,3 +58,16 @@ async def test_merge_into_other_type_returns_404(moderation, variant):
 
 async def test_merge_of_users_returns_422(moderation):
     assert (await moderation.post_merge("user", uuid4(), uuid4())).status_code == 422
+
+
+async def test_checkin_with_merged_id_is_reportable(
+    client, factory, moderation, user, other_user, variant
+):
+    duplicate = await factory.create_variant()
+    await moderation.apply_merge("variant", duplicate.id, variant.id)
+    checkin = await factory.create_checkin(user, variant, id=str(duplicate.id))
+    await factory.create_follow(other_user, user)
+
+    await post_report(client, other_user, build_target("checkin", checkin["id"]))
+
+    assert await moderation.list_queue_ids("reports") == [checkin["id"]]
