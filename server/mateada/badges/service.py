@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Label, case, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,6 +10,7 @@ from mateada.badges.models import BadgeCode, UserBadge
 from mateada.badges.schemas import BadgeResponse
 from mateada.badges.streaks import calculate_longest_streak
 from mateada.catalog.models import Brand, Variant
+from mateada.core.pagination import AnySelect
 from mateada.posts.models import IS_CHECKIN, IS_REVIEW, Post
 from mateada.users.lookup import require_visible_user
 from mateada.visibility.users import USER_ID
@@ -25,17 +27,28 @@ BADGE_TARGETS = {
 EARNED_STATEMENT = select(UserBadge.badge_code, UserBadge.earned_at).where(
     UserBadge.user_id == USER_ID
 )
-ACTIVITY_STATEMENT = (
-    select(
-        func.count().filter(IS_CHECKIN).label("checkin_count"),
-        func.count().filter(IS_REVIEW).label("review_count"),
-        func.count(Post.variant_id.distinct()).label("variant_count"),
-        func.count(Brand.country.distinct()).label("country_count"),
-        func.array_agg(Post.local_date.distinct()).filter(IS_CHECKIN).label("checkin_dates"),
-    )
-    .join_from(Post, Variant)
-    .join(Brand)
-    .where(Post.author_id == USER_ID)
+USER_POSTS = select().select_from(Post).where(Post.author_id == USER_ID)
+
+
+def select_unless_earned(code: BadgeCode, progress: AnySelect) -> Label[Any]:
+    """NULL for an earned badge, so that a long history is not read again after every post."""
+    is_earned = EARNED_STATEMENT.where(UserBadge.badge_code == code).exists()
+    return case((~is_earned, progress.scalar_subquery())).label(code.value)
+
+
+PROGRESS_QUERIES: dict[BadgeCode, AnySelect] = {
+    BadgeCode.FIRST_SIP: USER_POSTS.add_columns(func.count()).where(IS_CHECKIN),
+    BadgeCode.EXPLORER: USER_POSTS.add_columns(func.count(Post.variant_id.distinct())),
+    BadgeCode.CRITIC: USER_POSTS.add_columns(func.count()).where(IS_REVIEW),
+    BadgeCode.STREAK_7: USER_POSTS.add_columns(func.array_agg(Post.local_date.distinct())).where(
+        IS_CHECKIN
+    ),
+    BadgeCode.GLOBETROTTER: select(func.count(Brand.country.distinct()))
+    .join_from(Variant, Brand)
+    .where(Variant.id.in_(USER_POSTS.add_columns(Post.variant_id))),
+}
+PROGRESS_STATEMENT = select(
+    *(select_unless_earned(code, query) for code, query in PROGRESS_QUERIES.items())
 )
 
 
@@ -45,13 +58,14 @@ def build_earned_badge(code: BadgeCode, earned_at: datetime) -> BadgeResponse:
 
 
 async def calculate_progress(db_session: AsyncSession, *, user_id: UUID) -> dict[BadgeCode, int]:
-    activity = (await db_session.execute(ACTIVITY_STATEMENT, {"user_id": user_id})).one()
+    """The progress of an earned badge is 0."""
+    row = (await db_session.execute(PROGRESS_STATEMENT, {"user_id": user_id})).one()
     return {
-        BadgeCode.FIRST_SIP: activity.checkin_count,
-        BadgeCode.EXPLORER: activity.variant_count,
-        BadgeCode.CRITIC: activity.review_count,
-        BadgeCode.STREAK_7: calculate_longest_streak(set(activity.checkin_dates or [])),
-        BadgeCode.GLOBETROTTER: activity.country_count,
+        BadgeCode.FIRST_SIP: row.first_sip or 0,
+        BadgeCode.EXPLORER: row.explorer or 0,
+        BadgeCode.CRITIC: row.critic or 0,
+        BadgeCode.STREAK_7: calculate_longest_streak(set(row.streak_7 or [])),
+        BadgeCode.GLOBETROTTER: row.globetrotter or 0,
         # Posts never earn this one: creating a Ronda calls `award_badge`.
         BadgeCode.CIRCLE_FOUNDER: 0,
     }
@@ -79,11 +93,10 @@ async def award_post_badges(
     db_session: AsyncSession, *, user_id: UUID, post_id: UUID, now: datetime
 ) -> list[BadgeResponse]:
     """Awards and returns the badges whose target the user has just reached."""
-    earned_codes = set(await db_session.scalars(EARNED_STATEMENT, {"user_id": user_id}))
     progress = await calculate_progress(db_session, user_id=user_id)
     badges = []
     for code, target in BADGE_TARGETS.items():
-        if code not in earned_codes and progress[code] >= target:
+        if progress[code] >= target:
             badges += await award_badge(db_session, code, user_id=user_id, post_id=post_id, now=now)
     return badges
 

@@ -23,12 +23,32 @@ RATING_SUM_COLUMNS = (
 LOCK_STATEMENT = (
     select(Variant.id).where(Variant.id == bindparam("variant_id")).with_for_update(key_share=True)
 )
-SUM_STATEMENT = select(*RATING_SUM_COLUMNS).where(
-    Post.variant_id == bindparam("variant_id"),
-    IS_REVIEW,
-    ~Post.hidden,
-    is_user_active(Post.author_id),
+COUNTED_SUMS = select(*RATING_SUM_COLUMNS).where(
+    IS_REVIEW, ~Post.hidden, is_user_active(Post.author_id)
 )
+SUM_STATEMENT = COUNTED_SUMS.where(Post.variant_id == bindparam("variant_id"))
+NEW_REVIEW = (
+    COUNTED_SUMS.add_columns(Post.variant_id)
+    .where(Post.id == bindparam("post_id"))
+    .group_by(Post.variant_id)
+    .subquery()
+)
+ADD_STATEMENT = (
+    update(Variant)
+    .where(Variant.id == NEW_REVIEW.c.variant_id)
+    .values(
+        {
+            column.name: getattr(Variant, column.name) + NEW_REVIEW.c[column.name]
+            for column in RATING_SUM_COLUMNS
+        }
+    )
+    .execution_options(synchronize_session=False)
+)
+
+
+async def add_review_ratings(db_session: AsyncSession, *, post_id: UUID) -> None:
+    """Counts a review that this transaction inserted, without reading the variant's others."""
+    await db_session.execute(ADD_STATEMENT, {"post_id": post_id})
 
 
 async def refresh_variant_ratings(db_session: AsyncSession, variant_ids: Iterable[UUID]) -> None:

@@ -6,13 +6,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mateada.badges.service import award_post_badges
-from mateada.catalog.rating_summary import refresh_variant_ratings
+from mateada.catalog.rating_summary import add_review_ratings, refresh_variant_ratings
 from mateada.catalog.variants import get_variant
 from mateada.core.events import EventType, publish_event
 from mateada.core.pagination import Page, PageRequest, fetch_page
 from mateada.core.redirects import resolve_id
 from mateada.media.attachments import require_own_photo
-from mateada.posts.models import IS_REVIEW, Post, PostType
+from mateada.posts.models import IS_REVIEW, RATING_NAMES, Post, PostType
 from mateada.posts.queries import build_post, select_post_page
 from mateada.posts.schemas import PostResponse, SavedPostResponse
 from mateada.posts.service import get_post
@@ -26,6 +26,16 @@ USER_REVIEWS_STATEMENT = select_post_page(IS_REVIEW, Post.author_id == USER_ID)
 USER_VARIANT_REVIEW_STATEMENT = select_post_page(
     IS_REVIEW, Post.author_id == USER_ID, Post.variant_id == resolve_id(VARIANT_ID)
 )
+EDITABLE_COLUMNS = (*RATING_NAMES, "text", "media_id", "updated_at")
+UPSERT_STATEMENT = (
+    insert(Post)
+    .on_conflict_do_update(
+        index_elements=[Post.author_id, Post.variant_id],
+        index_where=IS_REVIEW,
+        set_={name: insert(Post).excluded[name] for name in EDITABLE_COLUMNS},
+    )
+    .returning(Post.id)
+)
 
 
 async def save_review(
@@ -38,27 +48,21 @@ async def save_review(
         await require_own_photo(db_session, media_id=body.media_id, owner_id=author_id)
 
     new_post_id = uuid4()
-    content = body.model_dump(exclude={"variant_id"}) | {"updated_at": now}
-    result = await db_session.execute(
-        insert(Post)
-        .values(
-            id=new_post_id,
-            type=PostType.REVIEW,
-            author_id=author_id,
-            variant_id=variant.id,
-            created_at=now,
-            **content,
-        )
-        .on_conflict_do_update(
-            index_elements=[Post.author_id, Post.variant_id], index_where=IS_REVIEW, set_=content
-        )
-        .returning(Post.id)
-    )
-    post_id = result.scalar_one()
+    values = body.model_dump() | {
+        "id": new_post_id,
+        "type": PostType.REVIEW,
+        "author_id": author_id,
+        "variant_id": variant.id,
+        "created_at": now,
+        "updated_at": now,
+    }
+    post_id = (await db_session.scalars(UPSERT_STATEMENT, values)).one()
+    earned_badges = await award_post_badges(db_session, user_id=author_id, post_id=post_id, now=now)
     if post_id == new_post_id:
         await publish_event(db_session, EventType.FEED_ITEM, post_id)
-    earned_badges = await award_post_badges(db_session, user_id=author_id, post_id=post_id, now=now)
-    await refresh_variant_ratings(db_session, [variant.id])
+        await add_review_ratings(db_session, post_id=post_id)
+    else:
+        await refresh_variant_ratings(db_session, [variant.id])
     post = await get_post(db_session, post_id=post_id, viewer_id=author_id)
     return SavedPostResponse(post=post, earned_badges=earned_badges)
 
