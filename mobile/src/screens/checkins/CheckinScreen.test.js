@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { CheckinScreen } from './CheckinScreen';
 import { buildCheckin, buildVariant } from '../../../test/factories';
 import { getRequestBodies, mockApi, mockList } from '../../../test/mockApi';
 import {
@@ -9,7 +10,6 @@ import {
   pressControl,
   renderScreen,
 } from '../../../test/render';
-import { CheckinScreen } from './CheckinScreen';
 
 const serena = buildVariant({ id: 'variant-serena', name: 'Serena' });
 

@@ -25,7 +25,11 @@ export function OverallRatingField({ control }) {
             onPress={() => field.onChange(value)}
             style={styles.star}
           >
-            <Icon name="star" size={38} color={value <= field.value ? 'rating' : 'outline'} />
+            {value <= field.value ? (
+              <Icon name="star" size={38} color="rating" />
+            ) : (
+              <Icon name="star-outline" size={38} color="onSurfaceSubtle" />
+            )}
           </Touchable>
         ))}
       </Row>

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { VariantReviewsScreen } from './VariantReviewsScreen';
 import { buildReview } from '../../../test/factories';
 import { mockList } from '../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../test/render';
-import { VariantReviewsScreen } from './VariantReviewsScreen';
 
 function renderReviews(reviews) {
   mockList('/variants/variant-1/reviews', reviews);

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { WriteReviewScreen } from './WriteReviewScreen';
 import { buildReview, buildVariant } from '../../../test/factories';
 import { getRequestBodies, mockApi, mockList } from '../../../test/mockApi';
 import {
@@ -9,7 +10,6 @@ import {
   PREVIOUS_SCREEN_TEXT,
   renderScreen,
 } from '../../../test/render';
-import { WriteReviewScreen } from './WriteReviewScreen';
 
 function renderForm(existingReviews = []) {
   mockApi.onGet('/variants/variant-tradicional').reply(200, buildVariant());
