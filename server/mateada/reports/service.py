@@ -32,10 +32,10 @@ async def create_report(
             field="reason",
         )
     await rate_limiter.count_attempt(REPORT_LIMIT, reporter_id)
+    # The app chooses a check-in's ID, which can equal a redirected one.
+    has_id = target.id_column.in_([body.target_id, resolve_id(body.target_id)])
     target_id = await db_session.scalar(
-        select(target.id_column).where(
-            target.id_column == resolve_id(body.target_id), target.is_visible
-        ),
+        select(target.id_column).where(has_id, target.is_visible),
         {"viewer_id": reporter_id, "now": now},
     )
     if target_id is None:
