@@ -16,6 +16,7 @@ from mateada.catalog.ratings import (
 )
 from mateada.catalog.schemas import BrandResponse
 from mateada.catalog.variants import VISIBLE_VARIANTS, build_variant
+from mateada.core.database import use_custom_plans
 from mateada.core.errors import NotFoundError
 from mateada.core.pagination import AnyRow, Page, PageRequest, fetch_page, paginate_by_name
 from mateada.core.redirects import resolve_id
@@ -84,6 +85,7 @@ async def list_brands(
     if country:
         statement = statement.where(Brand.country == country.upper())
     if query:
+        await use_custom_plans(db_session)
         statement = statement.where(
             exists().where(
                 Variant.brand_id == Brand.id,
