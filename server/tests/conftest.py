@@ -10,9 +10,8 @@ from dev.clock import AdjustableClock
 from dev.database import get_database_url, prepare_database
 from dev.email_sender import ConsoleEmailSender
 from mateada.app import create_app, lifespan
-from mateada.core.database import Base
 from mateada.services import Services
-from tests.factories import Factory
+from tests.factories import Factory, delete_all_rows
 from tests.geocoding.fake_geocoder import FakeGeocoder
 
 NOW = datetime(2027, 3, 10, 15, 0, tzinfo=UTC)
@@ -49,9 +48,7 @@ async def app(settings, services):
 @pytest.fixture
 async def session_factory(app) -> async_sessionmaker:
     """Opens sessions on an empty database."""
-    async with app.state.session_factory.begin() as db_session:
-        for table in reversed(Base.metadata.sorted_tables):
-            await db_session.execute(table.delete())
+    await delete_all_rows(app.state.session_factory)
     return app.state.session_factory
 
 

@@ -12,6 +12,7 @@ from dev.demo.users import DEMO_PASSWORD, DEMO_PASSWORD_HASH
 from mateada.auth.sessions import create_session
 from mateada.catalog.models import Brand, Variant
 from mateada.core.config import Settings
+from mateada.core.database import Base
 from mateada.users.models import Block, Follow, User
 
 
@@ -113,6 +114,12 @@ class Factory:
         """Creates one review, by a new user, for each dictionary in `ratings`."""
         for overrides in ratings:
             await self.create_review(await self.create_user(), variant, **overrides)
+
+
+async def delete_all_rows(session_factory):
+    async with session_factory.begin() as db_session:
+        for table in reversed(Base.metadata.sorted_tables):
+            await db_session.execute(table.delete())
 
 
 def get_item_values(response, field="id"):

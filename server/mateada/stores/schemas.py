@@ -13,9 +13,16 @@ from mateada.stores.models import StoreType
 from mateada.stores.websites import normalize_website
 
 TIME_PATTERN = "([01][0-9]|2[0-3]):[0-5][0-9]"
+COORDINATE_DECIMALS = 12
 
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
+
+def round_coordinate(degrees: float) -> float:
+    """PostgreSQL raises an underflow error when a distance squares a value such as 1e-200."""
+    return round(degrees, COORDINATE_DECIMALS)
+
+
+Latitude = Annotated[float, Field(ge=-90, le=90), AfterValidator(round_coordinate)]
+Longitude = Annotated[float, Field(ge=-180, le=180), AfterValidator(round_coordinate)]
 Website = Annotated[UserText, Field(max_length=300), AfterValidator(normalize_website)]
 
 
