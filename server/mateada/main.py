@@ -1,5 +1,7 @@
 """Production entry point: `uvicorn mateada.main:app`."""
 
+import gc
+
 from mateada.app import create_app
 from mateada.core.clock import SystemClock
 from mateada.core.config import Settings
@@ -18,3 +20,8 @@ services = Services(
     push_sender=push_sender,
 )
 app = create_app(settings, services)
+
+# By default, full collections scan every imported module and pause the worker for over 100 ms.
+# The threshold lets a request's objects die before a collection promotes them.
+gc.freeze()
+gc.set_threshold(20_000)

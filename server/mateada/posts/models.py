@@ -9,6 +9,17 @@ from sqlalchemy.orm import Mapped, mapped_column
 from mateada.core.database import Base, PrimaryKey, UserReference
 
 RATING_NAMES = ("overall", "smoothness", "bitterness", "intensity", "value")
+# With these columns, feed candidates, a user's totals and a variant's ratings read only an index.
+AUTHOR_INDEX_COLUMNS = [
+    "type",
+    "audience",
+    "hidden",
+    "variant_id",
+    "consumed_at",
+    "local_date",
+    "local_hour",
+]
+VARIANT_INDEX_COLUMNS = ["author_id", "hidden", *RATING_NAMES]
 
 OptionalSmallInteger = Annotated[int | None, mapped_column(SmallInteger)]
 
@@ -40,9 +51,16 @@ class Post(Base):
             "type <> 'checkin' OR num_nulls(audience, consumed_at, local_date, local_hour) = 0",
             name="checkin_columns",
         ),
-        Index(None, "author_id", "created_at", "id"),
+        Index(None, "author_id", "created_at", "id", postgresql_include=AUTHOR_INDEX_COLUMNS),
         Index(None, "author_id", "variant_id", unique=True, postgresql_where="type = 'review'"),
-        Index(None, "variant_id", "created_at", "id", postgresql_where="type = 'review'"),
+        Index(
+            None,
+            "variant_id",
+            "created_at",
+            "id",
+            postgresql_where="type = 'review'",
+            postgresql_include=VARIANT_INDEX_COLUMNS,
+        ),
         Index(None, "created_at", postgresql_where="type = 'review'"),
         Index(None, "author_id", "consumed_at", "id", postgresql_where="type = 'checkin'"),
         Index(None, "author_id", "local_date", postgresql_where="type = 'checkin'"),

@@ -64,7 +64,7 @@ class CheckinResponse(PostFields):
     rondas: list[NamedReference]
 
 
-PostResponse = ReviewResponse | CheckinResponse
+PostResponse = Annotated[ReviewResponse | CheckinResponse, Field(discriminator="type")]
 
 
 class SavedPostResponse(Schema):

@@ -7,12 +7,15 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mateada.core.errors import ForbiddenError, NotFoundError
-from mateada.rondas.models import Ronda, RondaMember
+from mateada.rondas.models import Ronda
 from mateada.visibility.rondas import is_ronda_member, is_ronda_visible
 from mateada.visibility.users import USER_ID
 
 VISIBLE_RONDA_STATEMENT = select(Ronda).where(
     Ronda.id == bindparam("ronda_id"), is_ronda_visible(USER_ID)
+)
+JOINED_RONDA_STATEMENT = VISIBLE_RONDA_STATEMENT.with_only_columns(Ronda.id).where(
+    is_ronda_member(USER_ID)
 )
 LOCK_STATEMENT = VISIBLE_RONDA_STATEMENT.with_for_update(key_share=True)
 # FOR KEY SHARE delays a concurrent deletion, which would violate the share's foreign key.
@@ -49,9 +52,9 @@ async def require_content_access(
     db_session: AsyncSession, *, ronda_id: UUID, user_id: UUID
 ) -> None:
     """A Ronda's members, posts and stories answer 404 to a non-member."""
-    key = {"ronda_id": ronda_id, "user_id": user_id}
-    ronda = await db_session.scalar(VISIBLE_RONDA_STATEMENT, key)
-    if ronda is None or await db_session.get(RondaMember, key) is None:
+    if not await db_session.scalar(
+        JOINED_RONDA_STATEMENT, {"ronda_id": ronda_id, "user_id": user_id}
+    ):
         raise RondaNotFoundError(ronda_id)
 
 

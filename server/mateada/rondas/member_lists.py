@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mateada.core.database import use_custom_plans
 from mateada.core.pagination import (
     AnyRow,
     Page,
@@ -44,14 +45,18 @@ BANS_STATEMENT = paginate_by_time(
 
 def build_member(row: AnyRow) -> RondaMemberResponse:
     role = RondaRole.OWNER if row.user_id == row.owner_id else RondaRole.MEMBER
-    return RondaMemberResponse(**dict(build_user_summary(row)), role=role, joined_at=row.joined_at)
+    return RondaMemberResponse(**vars(build_user_summary(row)), role=role, joined_at=row.joined_at)
 
 
 async def list_members(
     db_session: AsyncSession, *, ronda_id: UUID, query: str, viewer_id: UUID, page: PageRequest
 ) -> Page[RondaMemberResponse]:
     await require_content_access(db_session, ronda_id=ronda_id, user_id=viewer_id)
-    statement = MEMBERS_STATEMENT.where(matches_search(User.search_name, query))
+    # A small Ronda is sorted, and a large one is read in the order of the users' name index.
+    await use_custom_plans(db_session)
+    statement = MEMBERS_STATEMENT
+    if query:
+        statement = statement.where(matches_search(User.search_name, query))
     return await fetch_page(
         db_session, statement, page, build_member, ronda_id=ronda_id, viewer_id=viewer_id
     )

@@ -56,7 +56,8 @@ class Ronda(Base):
 
 class RondaMember(Base):
     __tablename__ = "ronda_members"
-    __table_args__ = (Index(None, "ronda_id", "joined_at", "user_id"),)
+    # With user_id in this index, PostgreSQL would scan a whole Ronda to find one membership.
+    __table_args__ = (Index(None, "ronda_id", "joined_at"),)
 
     ronda_id: Mapped[RondaReference] = mapped_column(primary_key=True)
     user_id: Mapped[UserReference] = mapped_column(primary_key=True, index=True)

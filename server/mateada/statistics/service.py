@@ -1,9 +1,7 @@
 """Summarizes a user's own check-ins, in the local time of each check-in."""
 
 from collections import Counter
-from collections.abc import Callable, Sequence
 from datetime import date
-from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -13,7 +11,6 @@ from mateada.badges.streaks import calculate_current_streak, calculate_longest_s
 from mateada.catalog.models import Brand, Variant
 from mateada.catalog.variants import VISIBLE_VARIANTS, build_variant_summary
 from mateada.checkins.history import IS_USER_CHECKIN
-from mateada.core.pagination import AnyRow
 from mateada.posts.models import Post
 from mateada.statistics.schemas import (
     CountryCount,
@@ -26,13 +23,10 @@ from mateada.statistics.schemas import (
 MONTH_COUNT = 12
 TOP_VARIANT_COUNT = 5
 
-Key = TypeVar("Key")
-
-TIME_COUNTS_STATEMENT = (
-    select(Post.local_date, Post.local_hour, func.count().label("checkin_count"))
-    .where(IS_USER_CHECKIN)
-    .group_by(Post.local_date, Post.local_hour)
-)
+# One row of arrays, which is much cheaper to read than a row per check-in.
+TIMES_STATEMENT = select(
+    func.array_agg(Post.local_date).label("dates"), func.array_agg(Post.local_hour).label("hours")
+).where(IS_USER_CHECKIN)
 VARIANT_COUNTS = (
     select(Post.variant_id, func.count().label("checkin_count"))
     .where(IS_USER_CHECKIN)
@@ -54,24 +48,19 @@ def list_recent_months(today: date) -> list[date]:
     ]
 
 
-def count_checkins(rows: Sequence[AnyRow], get_key: Callable[[AnyRow], Key]) -> Counter[Key]:
-    counts = Counter[Key]()
-    for row in rows:
-        counts[get_key(row)] += row.checkin_count
-    return counts
-
-
 async def get_statistics(
     db_session: AsyncSession, *, user_id: UUID, today: date
 ) -> StatisticsResponse:
     parameters = {"user_id": user_id, "viewer_id": user_id}
-    time_rows = (await db_session.execute(TIME_COUNTS_STATEMENT, parameters)).all()
+    times = (await db_session.execute(TIMES_STATEMENT, parameters)).one()
     variant_rows = (await db_session.execute(VARIANT_COUNTS_STATEMENT, parameters)).all()
 
-    dates = {row.local_date for row in time_rows}
-    month_counts = count_checkins(time_rows, lambda row: row.local_date.replace(day=1))
-    hour_counts = count_checkins(time_rows, lambda row: row.local_hour)
-    country_counts = count_checkins(variant_rows, lambda row: row.brand_country)
+    dates = set(times.dates or [])
+    month_counts = Counter(local_date.replace(day=1) for local_date in times.dates or [])
+    hour_counts = Counter(times.hours)
+    country_counts = Counter[str]()
+    for row in variant_rows:
+        country_counts[row.brand_country] += row.checkin_count
     return StatisticsResponse(
         checkin_count=month_counts.total(),
         longest_streak=calculate_longest_streak(dates),

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from mateada.catalog.models import Variant
+from mateada.core.database import use_custom_plans
 from mateada.core.errors import InvalidInputError
 from mateada.core.pagination import AnySelect
 from mateada.core.redirects import resolve_id
@@ -82,6 +83,7 @@ async def search_stores(
         has_variant=filters.variant_id is not None,
     )
     if filters.query:
+        await use_custom_plans(db_session)
         statement = statement.where(matches_search(Store.search_name, filters.query))
     parameters = {
         "brand_id": filters.brand_id,

@@ -25,7 +25,7 @@ VIEW_COUNT = (
     .correlate(Story)
     .scalar_subquery()
 )
-VISIBLE_STORIES = (
+STORY_DETAILS = (
     select(
         *Story.__table__.columns,
         *USER_SUMMARY_COLUMNS,
@@ -39,8 +39,9 @@ VISIBLE_STORIES = (
     .join_from(Story, User, User.id == Story.author_id)
     .join(Media, Media.id == Story.media_id)
     .outerjoin(Ronda, Ronda.id == Story.ronda_id)
-    .where(is_story_visible(VIEWER_ID, NOW))
 )
+IS_VISIBLE = is_story_visible(VIEWER_ID, NOW)
+VISIBLE_STORIES = STORY_DETAILS.where(IS_VISIBLE)
 
 # Starting from the viewer's follows and memberships avoids testing every unexpired story.
 UNEXPIRED_IDS = select(Story.id).where(Story.expires_at > NOW)
@@ -55,10 +56,16 @@ FEED_CANDIDATES = union(
 ).subquery()
 
 STORY_STATEMENT = VISIBLE_STORIES.where(Story.id == bindparam("story_id"))
-FEED_STATEMENT = paginate_by_time(
-    VISIBLE_STORIES.join(FEED_CANDIDATES, FEED_CANDIDATES.c.id == Story.id),
+# Paging precedes the joins, so that they run for one page only.
+FEED_PAGE = paginate_by_time(
+    select().join_from(Story, FEED_CANDIDATES, FEED_CANDIDATES.c.id == Story.id).where(IS_VISIBLE),
     Story.created_at,
     Story.id,
+).subquery()
+FEED_STATEMENT = paginate_by_time(
+    STORY_DETAILS.join(FEED_PAGE, FEED_PAGE.c.cursor_id == Story.id),
+    FEED_PAGE.c.cursor_key,
+    FEED_PAGE.c.cursor_id,
 )
 RONDA_STATEMENT = paginate_by_time(
     VISIBLE_STORIES.where(Story.ronda_id == bindparam("ronda_id")), Story.created_at, Story.id

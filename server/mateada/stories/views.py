@@ -46,7 +46,7 @@ async def record_view(
 
 
 def build_viewer(row: AnyRow) -> StoryViewerResponse:
-    return StoryViewerResponse(**build_user_summary(row).model_dump(), viewed_at=row.viewed_at)
+    return StoryViewerResponse(**vars(build_user_summary(row)), viewed_at=row.viewed_at)
 
 
 async def list_viewers(

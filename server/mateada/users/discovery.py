@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mateada.core.database import use_custom_plans
 from mateada.core.pagination import Page, PageRequest, fetch_page, paginate_by_name
 from mateada.core.search import matches_search
 from mateada.posts.models import Post
@@ -20,7 +21,8 @@ RECENT_REVIEWS = (
     select(Post.author_id)
     .where(IS_PUBLIC_REVIEW)
     .order_by(Post.created_at.desc())
-    .limit(RECENT_REVIEW_COUNT)
+    # A literal, because a generic plan assumes that a parameter keeps a tenth of all reviews.
+    .limit(literal_column(str(RECENT_REVIEW_COUNT)))
     .subquery()
 )
 REVIEWER_ID = RECENT_REVIEWS.c.author_id
@@ -43,6 +45,7 @@ SUGGESTIONS_STATEMENT = USER_LISTINGS.where(User.id.in_(ACTIVE_REVIEWER_IDS)).or
 async def search_users(
     db_session: AsyncSession, *, query: str, viewer_id: UUID, page: PageRequest
 ) -> Page[UserListing]:
+    await use_custom_plans(db_session)
     matches = USER_LISTINGS.where(matches_search(User.search_name, query))
     statement = paginate_by_name(matches, User.search_name, User.id)
     return await fetch_page(db_session, statement, page, build_user_listing, viewer_id=viewer_id)

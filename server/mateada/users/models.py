@@ -59,6 +59,7 @@ class Follow(Base):
     __table_args__ = (
         CheckConstraint("follower_id <> followee_id", name="distinct_users"),
         Index(None, "followee_id", "created_at", "follower_id"),
+        Index(None, "follower_id", "created_at", "followee_id"),
     )
 
     follower_id: Mapped[UserReference] = mapped_column(primary_key=True)

@@ -38,6 +38,8 @@ def was_shared_after_joining(viewer_id: UserId) -> ColumnElement[bool]:
             can_read_ronda_content(share.ronda_id, share.created_at, viewer_id),
         )
         .correlate_except(share, member)
+        # OFFSET keeps PostgreSQL from hashing every share of the viewer's Rondas first.
+        .offset(0)
         .exists()
     )
 

@@ -23,20 +23,25 @@ def is_shared_with(viewer_id: UserId) -> ColumnElement[bool]:
     )
 
 
-def is_post_visible(viewer_id: UserId) -> ColumnElement[bool]:
+def is_post_visible(viewer_id: UserId, author_id: UserId = Post.author_id) -> ColumnElement[bool]:
     is_in_audience = or_(
         IS_REVIEW,
-        and_(Post.audience == Audience.FOLLOWERS, is_following(viewer_id, Post.author_id)),
+        and_(Post.audience == Audience.FOLLOWERS, is_following(viewer_id, author_id)),
         and_(Post.audience == Audience.RONDAS, is_shared_with(viewer_id)),
     )
     return and_(
-        is_user_visible(Post.author_id, viewer_id),
+        is_user_visible(author_id, viewer_id),
         or_(
             Post.author_id == viewer_id,
             and_(~Post.hidden, is_in_audience),
             and_(is_moderator(viewer_id), or_(Post.hidden, has_open_report(Post.id))),
         ),
     )
+
+
+def is_visible_post_of(author_id: UserId, viewer_id: UserId) -> ColumnElement[bool]:
+    """Tests the author's follow, blocks and suspension once, and not once per post."""
+    return and_(Post.author_id == author_id, is_post_visible(viewer_id, author_id))
 
 
 def is_comment_visible(viewer_id: UserId) -> ColumnElement[bool]:

@@ -20,9 +20,13 @@ WISHLIST_STATEMENT = paginate_by_time(
     WishlistItem.created_at,
     WishlistItem.variant_id,
 )
-DELETE_STATEMENT = delete(WishlistItem).where(
-    WishlistItem.user_id == USER_ID,
-    WishlistItem.variant_id == resolve_id(bindparam("variant_id", type_=Uuid)),
+DELETE_STATEMENT = (
+    delete(WishlistItem)
+    .where(
+        WishlistItem.user_id == USER_ID,
+        WishlistItem.variant_id == resolve_id(bindparam("variant_id", type_=Uuid)),
+    )
+    .execution_options(synchronize_session=False)
 )
 
 

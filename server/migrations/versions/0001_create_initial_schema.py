@@ -148,6 +148,12 @@ def upgrade() -> None:
         ["followee_id", "created_at", "follower_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_follows_follower_id_created_at_followee_id"),
+        "follows",
+        ["follower_id", "created_at", "followee_id"],
+        unique=False,
+    )
     op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -510,9 +516,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("ronda_id", "user_id", name=op.f("pk_ronda_members")),
     )
     op.create_index(
-        op.f("ix_ronda_members_ronda_id_joined_at_user_id"),
+        op.f("ix_ronda_members_ronda_id_joined_at"),
         "ronda_members",
-        ["ronda_id", "joined_at", "user_id"],
+        ["ronda_id", "joined_at"],
         unique=False,
     )
     op.create_index(op.f("ix_ronda_members_user_id"), "ronda_members", ["user_id"], unique=False)
@@ -676,6 +682,15 @@ def upgrade() -> None:
         "posts",
         ["author_id", "created_at", "id"],
         unique=False,
+        postgresql_include=[
+            "type",
+            "audience",
+            "hidden",
+            "variant_id",
+            "consumed_at",
+            "local_date",
+            "local_hour",
+        ],
     )
     op.create_index(
         op.f("ix_posts_author_id_local_date"),
@@ -718,6 +733,15 @@ def upgrade() -> None:
         ["variant_id", "created_at", "id"],
         unique=False,
         postgresql_where="type = 'review'",
+        postgresql_include=[
+            "author_id",
+            "hidden",
+            "overall",
+            "smoothness",
+            "bitterness",
+            "intensity",
+            "value",
+        ],
     )
     op.create_table(
         "store_brands",
