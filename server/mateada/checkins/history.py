@@ -16,7 +16,7 @@ from mateada.posts.models import IS_CHECKIN, Post
 from mateada.posts.queries import build_post, select_post_page
 from mateada.posts.schemas import PostResponse
 from mateada.users.lookup import require_visible_user
-from mateada.visibility.posts import is_post_visible
+from mateada.visibility.posts import is_visible_post_of
 from mateada.visibility.users import USER_ID, VIEWER_ID
 
 RECENT_VARIANT_COUNT = 8
@@ -27,8 +27,8 @@ DAY_STATEMENT = select_post_page(
     IS_USER_CHECKIN, Post.local_date == bindparam("local_date"), time_column=Post.consumed_at
 )
 CALENDAR_STATEMENT = (
-    select(Post.local_date.label("date"), func.count().label("checkin_count"))
-    .where(IS_USER_CHECKIN, is_post_visible(VIEWER_ID))
+    select(Post.local_date, func.count())
+    .where(IS_CHECKIN, is_visible_post_of(USER_ID, VIEWER_ID))
     .group_by(Post.local_date)
     .order_by(Post.local_date)
 )
@@ -73,7 +73,7 @@ async def get_calendar(
     rows = await db_session.execute(
         CALENDAR_STATEMENT, {"user_id": user_id, "viewer_id": viewer_id}
     )
-    days = [CalendarDay.model_validate(row) for row in rows]
+    days = [CalendarDay(date=local_date, checkin_count=count) for local_date, count in rows]
     current_streak = calculate_current_streak({day.date for day in days}, today)
     return CalendarResponse(days=days, current_streak=current_streak)
 

@@ -9,11 +9,11 @@ from mateada.catalog.ratings import calculate_axes
 from mateada.catalog.schemas import FlavorProfile
 from mateada.core.errors import NotFoundError
 from mateada.media.attachments import require_own_photo
-from mateada.posts.models import IS_CHECKIN, Post
+from mateada.posts.models import IS_CHECKIN, IS_REVIEW, Post
 from mateada.users.lookup import USER_SUMMARY_COLUMNS, build_user_summary
 from mateada.users.models import Follow, User
 from mateada.users.schemas import AccountUpdateRequest, ProfileResponse
-from mateada.visibility.posts import is_post_visible
+from mateada.visibility.posts import is_visible_post_of
 from mateada.visibility.users import (
     USER_ID,
     VIEWER_ID,
@@ -22,15 +22,16 @@ from mateada.visibility.users import (
     is_user_visible,
 )
 
+IS_VISIBLE_POST = is_visible_post_of(USER_ID, VIEWER_ID)
 POST_TOTALS = (
     select(
         func.count().filter(IS_CHECKIN).label("checkin_count"),
         func.count(Post.variant_id.distinct()).label("variant_count"),
-        *RATING_SUM_COLUMNS,
     )
-    .where(Post.author_id == USER_ID, is_post_visible(VIEWER_ID))
+    .where(IS_VISIBLE_POST)
     .subquery()
 )
+REVIEW_TOTALS = select(*RATING_SUM_COLUMNS).where(IS_REVIEW, IS_VISIBLE_POST).subquery()
 FOLLOWER_COUNT = select(func.count()).where(
     Follow.followee_id == USER_ID, is_user_active(Follow.follower_id)
 )
@@ -47,8 +48,10 @@ PROFILE_STATEMENT = (
         is_following(VIEWER_ID, USER_ID).label("is_followed"),
         is_following(USER_ID, VIEWER_ID).label("follows_viewer"),
         POST_TOTALS,
+        REVIEW_TOTALS,
     )
     .join_from(User, POST_TOTALS, true())
+    .join(REVIEW_TOTALS, true())
     .where(User.id == USER_ID, is_user_visible(USER_ID, VIEWER_ID))
 )
 
