@@ -42,6 +42,7 @@ def hash_code(code: str, settings: Settings) -> str:
 async def prepare_code_email(
     db_session: AsyncSession,
     rate_limiter: RateLimiter,
+    email_sender: EmailSender,
     *,
     recipient: str,
     client_address: str,
@@ -50,6 +51,8 @@ async def prepare_code_email(
 ) -> OutgoingEmail | None:
     """Replaces the account's code. Returns None when `recipient` has no account."""
     await rate_limiter.count_attempt(ADDRESS_REQUEST_LIMIT, client_address)
+    # Reports an outage equally for every address, before the earlier code is replaced.
+    await email_sender.check_connection()
     await rate_limiter.count_attempt(EMAIL_REQUEST_LIMIT, recipient)
     user = await db_session.scalar(LOCK_USER_STATEMENT, {"email": recipient})
     if user is None:

@@ -74,6 +74,7 @@ async def request_reset_code(
     email = await password_reset.prepare_code_email(
         db_session,
         rate_limiter,
+        email_sender,
         recipient=body.email,
         client_address=client_address,
         settings=settings,

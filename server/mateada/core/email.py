@@ -17,6 +17,9 @@ class OutgoingEmail:
 
 
 class EmailSender(Protocol):
+    async def check_connection(self) -> None:
+        """Raises `ServiceUnavailableError` when no email could be sent now."""
+
     async def send_email(self, email: OutgoingEmail) -> None:
         """Raises `ServiceUnavailableError` when `email` is not accepted for delivery."""
 

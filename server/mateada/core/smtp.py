@@ -30,9 +30,15 @@ class SmtpEmailSender:
     url: AnyUrl
     from_address: str
 
+    async def check_connection(self) -> None:
+        await self.run_session([])
+
     async def send_email(self, email: OutgoingEmail) -> None:
+        await self.run_session([self.build_message(email)])
+
+    async def run_session(self, messages: list[EmailMessage]) -> None:
         try:
-            await asyncio.to_thread(self.deliver_message, self.build_message(email))
+            await asyncio.to_thread(self.deliver_messages, messages)
         except OSError as error:
             # The error's text can contain the recipient's address.
             logger.error(
@@ -50,14 +56,15 @@ class SmtpEmailSender:
         message.set_content(email.body, cte="quoted-printable")
         return message
 
-    def deliver_message(self, message: EmailMessage) -> None:
+    def deliver_messages(self, messages: list[EmailMessage]) -> None:
         tls_context = ssl.create_default_context()
         with self.open_connection(tls_context) as connection:
             if self.url.scheme == "smtp" and self.url.host not in LOOPBACK_HOSTS:
                 connection.starttls(context=tls_context)
             if self.url.username:
                 connection.login(unquote(self.url.username), unquote(self.url.password or ""))
-            connection.send_message(message)
+            for message in messages:
+                connection.send_message(message)
 
     def open_connection(self, tls_context: ssl.SSLContext) -> smtplib.SMTP:
         host = str(self.url.host)

@@ -96,4 +96,4 @@ async def send_invite_email(
     )
     # Releases the connection and the Ronda's lock, while the response still reports a failure.
     await db_session.commit()
-    await email_sender.send_email(email)
+    await invites.deliver_invite_email(rate_limiter, email_sender, email)

@@ -7,8 +7,8 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mateada.core.config import Settings
-from mateada.core.email import OutgoingEmail, render_email
-from mateada.core.errors import NotFoundError
+from mateada.core.email import EmailSender, OutgoingEmail, render_email
+from mateada.core.errors import NotFoundError, ServiceUnavailableError
 from mateada.core.rate_limits import RateLimit, RateLimiter
 from mateada.rondas.invite_codes import build_invite_url, generate_invite_code, parse_invite_code
 from mateada.rondas.memberships import add_member
@@ -105,3 +105,14 @@ async def prepare_invite_email(
         ronda_name=ronda.name,
         invite=build_invite(ronda, settings),
     )
+
+
+async def deliver_invite_email(
+    rate_limiter: RateLimiter, email_sender: EmailSender, email: OutgoingEmail
+) -> None:
+    """A failure counts only against the sender, whose limit bounds the SMTP attempts."""
+    try:
+        await email_sender.send_email(email)
+    except ServiceUnavailableError:
+        await rate_limiter.discount_attempt(RECIPIENT_EMAIL_LIMIT, email.recipient)
+        raise
