@@ -5,8 +5,8 @@ import { createFakeServices } from './fakeServices';
 import { getRequestBodies, mockApi } from './mockApi';
 import { advanceTime, renderWithProviders } from './render';
 import { RootStack } from '../src/navigation/RootStack';
-import { selectQueuedPosts } from '../src/state/offlineQueueSlice';
-import { enqueuePost } from '../src/state/offlineQueueThunks';
+import { selectQueuedPosts } from '../src/state/offlineQueue/queueSlice';
+import { enqueuePost } from '../src/state/offlineQueue/queueThunks';
 import { restoreStore } from '../src/state/persistence';
 import { startSession } from '../src/state/sessionThunks';
 

@@ -11,7 +11,7 @@ const MUTATIONS_BY_TYPE = {
 /**
  * Safe to repeat: the server identifies a check-in by its `id` and a review by its variant.
  *
- * @param {import('../state/offlineQueueSlice').PostSubmission} submission
+ * @param {import('../state/offlineQueue/queueSlice').PostSubmission} submission
  * @param {{mediaId: string | null, timeout?: number}} options
  */
 export function sendSubmission({ type, request }, options) {

@@ -6,8 +6,8 @@ import { isConnectionError, SHORT_TIMEOUT_MS } from '../api/client';
 import { sendSubmission } from '../api/postSubmissions';
 import { useToast } from '../components/ui';
 import { useServices } from '../services/ServicesContext';
-import { selectNextPendingPost, selectQueuedPost } from '../state/offlineQueueSlice';
-import { enqueuePost } from '../state/offlineQueueThunks';
+import { selectNextPendingPost, selectQueuedPost } from '../state/offlineQueue/queueSlice';
+import { enqueuePost } from '../state/offlineQueue/queueThunks';
 
 /** Posts a check-in or review, or queues it when the server is unreachable. */
 export function usePostSubmission() {
@@ -25,7 +25,7 @@ export function usePostSubmission() {
 
   /**
    * Resolves once the post is on the server or on disk. Otherwise rejects with an `ApiError`.
-   * @param {import('../state/offlineQueueSlice').PostSubmission} submission
+   * @param {import('../state/offlineQueue/queueSlice').PostSubmission} submission
    */
   async function submitPost(submission, { successMessage, requiresQueue = false }) {
     const accountId = getState().auth.account.id;

@@ -5,8 +5,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useIsInForeground } from './useForeground';
 import { useIsOnline } from './useIsOnline';
 import { useToast } from '../components/ui';
-import { replayQueue } from '../state/offlineQueueReplay';
-import { selectNextPendingPost } from '../state/offlineQueueSlice';
+import { replayQueue } from '../state/offlineQueue/queueReplay';
+import { selectNextPendingPost } from '../state/offlineQueue/queueSlice';
 
 const INITIAL_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 60_000;

@@ -16,7 +16,7 @@ export function getReviewFingerprint(review) {
 }
 
 /**
- * @param {import('../state/offlineQueueSlice').QueuedPost} post
+ * @param {import('../state/offlineQueue/queueSlice').QueuedPost} post
  * @returns {import('../api/media').Attachment | null}
  */
 export function getQueuedPhoto({ photo, photoPath }, documentFiles) {

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 
 import { tokenRestored } from './authSlice';
-import { loadQueue } from './offlineQueueThunks';
-import { ResponseCache } from './ResponseCache';
+import { loadQueue } from './offlineQueue/queueThunks';
+import { ResponseCache } from './responseCache/ResponseCache';
 import { createAppStore, rootReducer } from './store';
 
 const persistConfig = {

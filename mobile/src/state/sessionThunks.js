@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 
 import { signedIn, signedOut } from './authSlice';
-import { deleteQueue, loadQueue } from './offlineQueueThunks';
+import { deleteQueue, loadQueue } from './offlineQueue/queueThunks';
 import { baseApi } from '../api/baseApi';
 
 // Both thunks reset RTK Query's cache, because responses depend on the viewer.

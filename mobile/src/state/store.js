@@ -4,12 +4,12 @@ import { authSlice } from './authSlice';
 import { draftsSlice } from './draftsSlice';
 import { earnedBadgesSlice } from './earnedBadgesSlice';
 import { feedRevisionSlice } from './feedRevisionSlice';
-import { offlineQueueSlice } from './offlineQueueSlice';
+import { offlineQueueSlice } from './offlineQueue/queueSlice';
 import { optimisticValuesSlice } from './optimisticValuesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { pushPromptSlice } from './pushPromptSlice';
-import { ResponseCache } from './ResponseCache';
-import { createResponseCacheMiddleware } from './responseCacheMiddleware';
+import { createResponseCacheMiddleware } from './responseCache/cacheMiddleware';
+import { ResponseCache } from './responseCache/ResponseCache';
 import { baseApi } from '../api/baseApi';
 
 const combinedReducer = combineSlices(

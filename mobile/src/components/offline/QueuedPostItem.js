@@ -5,7 +5,7 @@ import { getAttachmentUrl } from '../../api/media';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getQueuedPhoto } from '../../lib/queuedPosts';
 import { useServices } from '../../services/ServicesContext';
-import { selectSendingRevision } from '../../state/offlineQueueSlice';
+import { selectSendingRevision } from '../../state/offlineQueue/queueSlice';
 import { createThemedStyles } from '../../theme';
 import { PostBody } from '../posts/PostBody';
 import { AppText, Avatar, Card, Column, IconButton, Row, Tag, useActionSheet } from '../ui';
@@ -47,7 +47,7 @@ function useStatusText(post) {
   return isSending ? t('offline.status.sending') : t('offline.status.waiting');
 }
 
-/** @param {{post: import('../../state/offlineQueueSlice').QueuedPost, author: object}} props */
+/** @param {{post: import('../../state/offlineQueue/queueSlice').QueuedPost, author: object}} props */
 export function QueuedPostItem({ post, author }) {
   const { t } = useTranslation();
   const { documentFiles } = useServices();

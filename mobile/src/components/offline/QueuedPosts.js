@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { selectQueuedPosts } from '../../state/offlineQueueSlice';
+import { selectQueuedPosts } from '../../state/offlineQueue/queueSlice';
 import { Column, TextButton } from '../ui';
 import { QueuedPostItem } from './QueuedPostItem';
 

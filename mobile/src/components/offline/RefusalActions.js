@@ -6,7 +6,7 @@ import { useLocale } from '../../i18n/LocaleProvider';
 import { Button, Column, Notice, Row, TextButton } from '../ui';
 import { useQueuedPostActions } from './useQueuedPostActions';
 
-/** @param {{post: import('../../state/offlineQueueSlice').QueuedPost}} props */
+/** @param {{post: import('../../state/offlineQueue/queueSlice').QueuedPost}} props */
 export function RefusalActions({ post }) {
   const { t } = useTranslation();
   const { formatError } = useLocale();

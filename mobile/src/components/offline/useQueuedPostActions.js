@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { removeQueuedPost, retryQueuedPost } from '../../state/offlineQueueThunks';
+import { removeQueuedPost, retryQueuedPost } from '../../state/offlineQueue/queueThunks';
 import { useActionSheet } from '../ui';
 
-/** @param {import('../../state/offlineQueueSlice').QueuedPost} post */
+/** @param {import('../../state/offlineQueue/queueSlice').QueuedPost} post */
 export function useQueuedPostActions(post) {
   const { t } = useTranslation();
   const dispatch = useDispatch();

@@ -8,7 +8,7 @@ import { Button, IconButton, Row, ScreenFooter } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { getReviewKey } from '../../lib/queuedPosts';
 import { useAuthGuard } from '../../navigation/AuthGuard';
-import { selectQueuedPost } from '../../state/offlineQueueSlice';
+import { selectQueuedPost } from '../../state/offlineQueue/queueSlice';
 
 export function BrandActions({ variantId }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useListRecentVariantsQuery } from '../../api/checkins';
-import { selectQueuedPosts } from '../../state/offlineQueueSlice';
+import { selectQueuedPosts } from '../../state/offlineQueue/queueSlice';
 
 /** Newest first, including queued check-ins. They are a shortcut, so the form never waits for them. */
 export function useRecentVariants() {

@@ -43,7 +43,7 @@ function getFormValues({
  * @param {import('../../api/schema').VariantSummary} props.variant
  * @param {import('../../api/schema').ReviewResponse | null} [props.review]
  * @param {boolean} [props.mayBeStale] The server may hold a newer review than `review`.
- * @param {import('../../state/offlineQueueSlice').QueuedPost} [props.queuedPost] Replaces `review`.
+ * @param {import('../../state/offlineQueue/queueSlice').QueuedPost} [props.queuedPost] Replaces `review`.
  */
 export function ReviewForm({ variant, review, mayBeStale = false, queuedPost }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useLogOutMutation } from '../../api/auth';
 import { Button, useActionSheet, useToast } from '../../components/ui';
-import { selectQueuedPosts } from '../../state/offlineQueueSlice';
+import { selectQueuedPosts } from '../../state/offlineQueue/queueSlice';
 import { endSession } from '../../state/sessionThunks';
 
 export function SignOutButton() {

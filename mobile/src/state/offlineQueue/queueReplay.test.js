@@ -1,13 +1,13 @@
-import { sessionExpired } from './authSlice';
-import { replayQueue } from './offlineQueueReplay';
-import { enqueuePost } from './offlineQueueThunks';
-import { startSession } from './sessionThunks';
-import { buildAccount, buildBadge, buildCheckin } from '../../test/factories';
-import { buildUploadResponse } from '../../test/fakeMediaServices';
-import { getRequestBodies, mockApi } from '../../test/mockApi';
-import { acceptPosts, listSentCheckinIds, LOCAL_PHOTO, TestDevice } from '../../test/offline';
-import { advanceTime } from '../../test/render';
-import { createSeededChooser } from '../../test/seededRandom';
+import { sessionExpired } from '../authSlice';
+import { replayQueue } from './queueReplay';
+import { enqueuePost } from './queueThunks';
+import { buildAccount, buildBadge, buildCheckin } from '../../../test/factories';
+import { buildUploadResponse } from '../../../test/fakeMediaServices';
+import { getRequestBodies, mockApi } from '../../../test/mockApi';
+import { acceptPosts, listSentCheckinIds, LOCAL_PHOTO, TestDevice } from '../../../test/offline';
+import { advanceTime } from '../../../test/render';
+import { createSeededChooser } from '../../../test/seededRandom';
+import { startSession } from '../sessionThunks';
 
 const SUCCESS_RESPONSE = [201, { post: buildCheckin(), earnedBadges: [] }];
 

@@ -1,7 +1,7 @@
 import { isFulfilled } from '@reduxjs/toolkit';
 
-import { containsPosts, findCachedData, identifyEntry, trimData } from './responseCachePolicy';
-import { baseApi } from '../api/baseApi';
+import { containsPosts, findCachedData, identifyEntry, trimData } from './cachePolicy';
+import { baseApi } from '../../api/baseApi';
 
 // After these mutations, a cached list could show a post that the user has removed from view.
 const POST_REMOVAL_ENDPOINTS = [

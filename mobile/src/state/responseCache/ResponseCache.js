@@ -1,4 +1,4 @@
-import { deleteRecord, deleteRecords, readRecords, writeRecord } from './jsonStorage';
+import { deleteRecord, deleteRecords, readRecords, writeRecord } from '../jsonStorage';
 
 const KEY_PREFIX = 'responseCache:';
 // Increase when the shape of a cached response changes.

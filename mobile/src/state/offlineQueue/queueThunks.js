@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { deleteRecord, deleteRecords, readRecords, writeRecord } from './jsonStorage';
+import { deleteRecord, deleteRecords, readRecords, writeRecord } from '../jsonStorage';
 import {
   queuedPostRemoved,
   queuedPostSaved,
@@ -8,9 +8,9 @@ import {
   selectIsQueued,
   selectQueuedPost,
   selectQueuedPosts,
-} from './offlineQueueSlice';
-import { buildTransportError } from '../api/client';
-import { requireLocalFile } from '../api/media';
+} from './queueSlice';
+import { buildTransportError } from '../../api/client';
+import { requireLocalFile } from '../../api/media';
 
 // A new version must migrate the records of the previous one.
 const VERSION = 1;
@@ -71,7 +71,7 @@ async function writePost(post, responseCache) {
 
 /**
  * Resolves once the post and its photo are on disk. Otherwise rejects with an `ApiError`.
- * @param {import('./offlineQueueSlice').PostSubmission & {accountId: string, mediaId?: string}} submission
+ * @param {import('./queueSlice').PostSubmission & {accountId: string, mediaId?: string}} submission
  */
 export function enqueuePost(submission) {
   return async (dispatch, getState, services) => {

@@ -1,4 +1,4 @@
-import { getPagedItems } from '../api/pagedQuery';
+import { getPagedItems } from '../../api/pagedQuery';
 
 // A query whose argument holds a position, such as a store search, must stay out of these lists.
 const PINNED_ENDPOINTS = [

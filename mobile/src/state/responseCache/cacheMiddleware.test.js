@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { sessionExpired } from './authSlice';
-import { endSession } from './sessionThunks';
-import { buildBrand, buildCheckin, buildProfile } from '../../test/factories';
-import { mockApi, mockList } from '../../test/mockApi';
-import { TestDevice } from '../../test/offline';
-import { advanceTime, pressButton, pressControl } from '../../test/render';
-import { buildRonda } from '../../test/rondaFactories';
-import { buildStore } from '../../test/storeFactories';
-import { buildStory } from '../../test/storyFactories';
-import { baseApi } from '../api/baseApi';
+import { buildBrand, buildCheckin, buildProfile } from '../../../test/factories';
+import { mockApi, mockList } from '../../../test/mockApi';
+import { TestDevice } from '../../../test/offline';
+import { advanceTime, pressButton, pressControl } from '../../../test/render';
+import { buildRonda } from '../../../test/rondaFactories';
+import { buildStore } from '../../../test/storeFactories';
+import { buildStory } from '../../../test/storyFactories';
+import { baseApi } from '../../api/baseApi';
+import { sessionExpired } from '../authSlice';
+import { endSession } from '../sessionThunks';
 
 let device;
 

@@ -1,16 +1,16 @@
-import { badgesEarned } from './earnedBadgesSlice';
+import { badgesEarned } from '../earnedBadgesSlice';
 import {
   selectIsQueued,
   selectNextPendingPost,
   selectSendingRevision,
   sendingEnded,
   sendingStarted,
-} from './offlineQueueSlice';
-import { removeQueuedPost, updateQueuedPost } from './offlineQueueThunks';
+} from './queueSlice';
+import { removeQueuedPost, updateQueuedPost } from './queueThunks';
 import { inspectPostedReview } from './reviewReplay';
-import { uploadAttachment } from '../api/media';
-import { prependToFeed, sendSubmission } from '../api/postSubmissions';
-import { getQueuedPhoto } from '../lib/queuedPosts';
+import { uploadAttachment } from '../../api/media';
+import { prependToFeed, sendSubmission } from '../../api/postSubmissions';
+import { getQueuedPhoto } from '../../lib/queuedPosts';
 
 // A post that always crashes the server must not block the queue forever.
 const MAX_SERVER_ERROR_COUNT = 5;

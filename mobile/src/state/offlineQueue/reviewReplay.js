@@ -1,6 +1,6 @@
-import { fetchBadges } from '../api/badges';
-import { fetchUserReview } from '../api/reviews';
-import { getReviewFingerprint } from '../lib/queuedPosts';
+import { fetchBadges } from '../../api/badges';
+import { fetchUserReview } from '../../api/reviews';
+import { getReviewFingerprint } from '../../lib/queuedPosts';
 
 /**
  * A thunk that compares a queued review with the posted one. Its result may have:
@@ -8,7 +8,7 @@ import { getReviewFingerprint } from '../lib/queuedPosts';
  *   this phone. They record that version as known, so that a retry replaces it.
  * - `missedBadges`: those earned by an earlier attempt whose response was lost.
  *
- * @param {import('./offlineQueueSlice').QueuedPost} post
+ * @param {import('./queueSlice').QueuedPost} post
  */
 export function inspectPostedReview({ accountId, variant, knownFingerprints }) {
   return async (dispatch) => {

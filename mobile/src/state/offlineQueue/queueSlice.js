@@ -7,8 +7,8 @@ import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
  * @property {string} key A submission replaces the queued post that has the same key.
  * @property {'checkin' | 'review'} type
  * @property {object} request The request body, without `mediaId`.
- * @property {import('../api/media').Attachment | null} photo
- * @property {import('../api/schema').VariantSummary} variant
+ * @property {import('../../api/media').Attachment | null} photo
+ * @property {import('../../api/schema').VariantSummary} variant
  * @property {{id: string, name: string} | null} [store]
  * @property {string[]} [knownFingerprints] The versions of a review that it may replace, then its own.
  */

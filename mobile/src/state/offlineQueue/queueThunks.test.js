@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { sessionExpired } from './authSlice';
-import { replayQueue } from './offlineQueueReplay';
-import { endSession } from './sessionThunks';
-import { acceptPosts, listSentCheckinIds, LOCAL_PHOTO, TestDevice } from '../../test/offline';
+import { sessionExpired } from '../authSlice';
+import { replayQueue } from './queueReplay';
+import { acceptPosts, listSentCheckinIds, LOCAL_PHOTO, TestDevice } from '../../../test/offline';
+import { endSession } from '../sessionThunks';
 
 let device;
 
