@@ -13,6 +13,8 @@ test('Map', async ({ api, app, captureScreen, context, t }) => {
   await captureScreen('stores-list');
   await app.pressButton(t('finder.brand'));
   await captureScreen('stores-brand-filter');
+  await app.fillField(t('brands.search'), 'suave');
+  await captureScreen('stores-variant-filter');
   await app.pressButton(t('finder.anyBrand'));
   await app.getByRole('checkbox', t('finder.online')).click();
   await captureScreen('stores-online');
@@ -57,6 +59,11 @@ test('Store Detail', async ({ api, app, captureScreen, t }) => {
     await app.openPath(`/stores/${(await findStore(api, storeName)).id}`, session);
     await captureScreen(`stores-${screenName}`);
   }
+  await app.getByText(/–/).last().scrollIntoViewIfNeeded();
+  await captureScreen('stores-detail-hours');
+  await app.pressButton(/^Canarias Serena/);
+  await captureScreen('stores-stock-actions');
+  await app.pressButton(t('common.close'));
   await app.pressButton(t('stores.reportProblem'));
   await captureScreen('stores-report');
 });
@@ -86,6 +93,23 @@ test('Add Store', async ({ api, app, captureScreen, context, page, t }) => {
   await map.dragTo(map, { targetPosition: { x: 40, y: 40 } });
   await expect(app.getByRole('button', t('common.done'))).toBeEnabled();
   await captureScreen('stores-add-pin');
+});
+
+test('Editing an approximate store', async ({ api, app, captureScreen, t }) => {
+  const session = await api.createUser();
+  const data = { name: 'Almacén del Puerto', type: 'cafe', address: 'Uruguay 500, Salto, Uruguay' };
+  const store = await api.sendRequest('POST', '/stores', { session, data });
+  await app.openPath(`/stores/${store.id}`, session);
+  await captureScreen('stores-detail-approximate');
+
+  await app.pressButton(new RegExp(`^${t('hours.add')}`));
+  await captureScreen('stores-hours');
+  await app.pressButton(t('common.close'));
+  await app.pressButton(t('common.moreOptions'));
+  await app.pressButton(t('storeForm.editTitle'));
+  await app.fillField(t('storeForm.address'), 'Sarandí 420, Montevideo');
+  await expect(app.getByText(/Montevideo.*Salto/)).toBeVisible();
+  await captureScreen('stores-edit');
 });
 
 test('Where to buy and the check-in store', async ({ api, app, captureScreen, context, t }) => {

@@ -1,4 +1,5 @@
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+export const WORKDAYS = WEEKDAYS.slice(0, 5);
 export const ALL_DAY_INTERVAL = { open: '00:00', close: '24:00' };
 
 const MINUTES_PER_DAY = 24 * 60;

@@ -15,8 +15,7 @@ export function useStoreSummary(store, { showsType, confirmedAt }) {
   const isNearby = hasDistance && store.distanceKm <= SEARCH_RADIUS_KM;
 
   return [
-    (showsType || isOnline) && t(`stores.types.${store.type}`),
-    showsType && isOnline && formatWebsite(store.website),
+    isOnline ? formatWebsite(store.website) : showsType && t(`stores.types.${store.type}`),
     !isNearby && store.cityName,
     hasDistance &&
       (isNearby && store.isApproximate

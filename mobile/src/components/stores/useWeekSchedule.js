@@ -13,14 +13,18 @@ export function useWeekSchedule(hours) {
     if (isAllDay(interval)) return t('hours.allDay');
     return [interval.open, interval.close]
       .map((time) => formatTime(buildWeekDate({ time })))
-      .join('–')
-      .replaceAll(' ', '\u00a0');
+      .join('–');
   }
 
   return listWeekdays(weekStartsOn).map((weekday) => ({
     weekday,
     name: capitalizeText(formatDate(buildWeekDate({ weekday }), 'weekday')),
-    shortName: capitalizeText(formatDate(buildWeekDate({ weekday }), 'shortWeekday')),
-    hoursText: hours?.[weekday]?.map(formatInterval).join(', ') || t('hours.status.closed'),
+    shortName: capitalizeText(formatDate(buildWeekDate({ weekday }), 'shortWeekday')).replace(
+      '.',
+      '',
+    ),
+    intervalTexts: hours?.[weekday]?.length
+      ? hours[weekday].map(formatInterval)
+      : [t('hours.status.closed')],
   }));
 }

@@ -22,7 +22,7 @@ function HoursTable({ store }) {
   const today = readLocalClock(store.timeZone, useCurrentMinute()).weekday;
   return (
     <Card style={styles.table}>
-      {schedule.map(({ weekday, name, hoursText }) => {
+      {schedule.map(({ weekday, name, intervalTexts }) => {
         const color = weekday === today ? 'primary' : 'onSurfaceVariant';
         const style = weekday === today && styles.today;
         return (
@@ -30,9 +30,13 @@ function HoursTable({ store }) {
             <AppText color={color} style={style}>
               {name}
             </AppText>
-            <AppText color={color} align="right" style={[styles.hours, style]}>
-              {hoursText}
-            </AppText>
+            <Row wrap flex={1} gap="none" justify="flex-end" style={styles.intervals}>
+              {intervalTexts.map((text, index) => (
+                <AppText key={index} color={color} align="right" style={style}>
+                  {text}
+                </AppText>
+              ))}
+            </Row>
           </Row>
         );
       })}
@@ -72,5 +76,5 @@ export function HoursSection({ store, onReport }) {
 const styles = StyleSheet.create({
   table: { gap: spacing.sm },
   today: { fontFamily: fontFamilies.strong },
-  hours: { flex: 1 },
+  intervals: { columnGap: spacing.md },
 });

@@ -25,7 +25,7 @@ import { getFullName } from '../../../lib/catalog';
 import { useAuthGuard } from '../../../navigation/AuthGuard';
 import { spacing } from '../../../theme';
 
-const TILE_WIDTH = 92;
+const TILE_WIDTH = 108;
 
 function StockTile({ variant, timeText, isSaved, onPress }) {
   const { t } = useTranslation();
@@ -35,10 +35,10 @@ function StockTile({ variant, timeText, isSaved, onPress }) {
     <Touchable aria-label={labels.join(', ')} onPress={onPress} style={styles.tile}>
       <PackTile variant={variant} width={TILE_WIDTH} height={80} />
       <Column gap="none">
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={2}>
           {variant.brand.name}
         </AppText>
-        <AppText variant="caption" color="onSurfaceSubtle" numberOfLines={1}>
+        <AppText variant="caption" color="onSurfaceSubtle" numberOfLines={2}>
           {variant.name}
         </AppText>
         <Row gap="xs">

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -16,31 +16,24 @@ import {
   useBottomInset,
   useSheet,
 } from '../../../components/ui';
-import { searchBrands } from '../../../lib/catalog';
+import { getFullName, searchVariants } from '../../../lib/catalog';
+import { matchesSearch } from '../../../lib/text';
 
-/** Selects a whole brand, one of its variants, or null. */
-export function StockFilterSheet({ onSelect }) {
+/** The brands whose name matches `query`, and the matching variants of the other brands. */
+function searchOptions(brands, query) {
+  return brands.flatMap((brand) =>
+    matchesSearch(brand.name, query) ? [brand] : searchVariants([brand], query),
+  );
+}
+
+const BrandOption = memo(function BrandOption({ brand, onSelect }) {
   const { t } = useTranslation();
-  const { closeSheet } = useSheet();
   const { showActions } = useActionSheet();
-  const bottomInset = useBottomInset();
-  const brandsQuery = useListBrandsQuery();
-  const [searchText, setSearchText] = useState('');
-
-  function selectFilter(filter) {
-    closeSheet();
-    onSelect(filter);
-  }
-
-  function showVariants(brand) {
-    const actions = brand.variants.map((variant) => ({
-      label: variant.name,
-      onPress: () => onSelect({ variantId: variant.id }),
-    }));
-    showActions({ title: brand.name, actions });
-  }
-
-  const renderBrand = ({ item: brand }) => (
+  const variantActions = brand.variants.map((variant) => ({
+    label: variant.name,
+    onPress: () => onSelect({ variantId: variant.id }),
+  }));
+  return (
     <ListRow
       aria-label={brand.name}
       leading={<PackTile variant={{ brand }} height={48} />}
@@ -49,13 +42,48 @@ export function StockFilterSheet({ onSelect }) {
         brand.variants.length > 1 && (
           <TextButton
             label={t('brands.variantCount', { count: brand.variants.length })}
-            onPress={() => showVariants(brand)}
+            onPress={() => showActions({ title: brand.name, actions: variantActions })}
           />
         )
       }
-      onPress={() => selectFilter({ brandId: brand.id, brandName: brand.name })}
+      onPress={() => onSelect({ brandId: brand.id, brandName: brand.name })}
     />
   );
+});
+
+const VariantOption = memo(function VariantOption({ variant, onSelect }) {
+  return (
+    <ListRow
+      aria-label={getFullName(variant)}
+      leading={<PackTile variant={variant} height={48} />}
+      title={variant.brand.name}
+      subtitle={variant.name}
+      onPress={() => onSelect({ variantId: variant.id })}
+    />
+  );
+});
+
+/** Selects a whole brand, one of its variants, or null. */
+export function StockFilterSheet({ onSelect }) {
+  const { t } = useTranslation();
+  const { closeSheet } = useSheet();
+  const bottomInset = useBottomInset();
+  const brandsQuery = useListBrandsQuery();
+  const [searchText, setSearchText] = useState('');
+
+  const selectFilter = useCallback(
+    (filter) => {
+      closeSheet();
+      onSelect(filter);
+    },
+    [closeSheet, onSelect],
+  );
+  const renderOption = ({ item }) =>
+    item.variants ? (
+      <BrandOption brand={item} onSelect={selectFilter} />
+    ) : (
+      <VariantOption variant={item} onSelect={selectFilter} />
+    );
 
   return (
     <Sheet isTall title={t('finder.brandCarried')}>
@@ -64,12 +92,14 @@ export function StockFilterSheet({ onSelect }) {
       <QueryView query={brandsQuery} skeleton={<RowsSkeleton />}>
         {(brands) => (
           <FlatList
-            data={searchBrands(brands, searchText)}
-            renderItem={renderBrand}
+            data={searchOptions(brands, searchText)}
+            renderItem={renderOption}
             windowSize={5}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingBottom: bottomInset }}
-            ListEmptyComponent={<NoMatchingYerba onClear={() => setSearchText('')} />}
+            ListEmptyComponent={
+              <NoMatchingYerba searchText={searchText} onClear={() => setSearchText('')} />
+            }
           />
         )}
       </QueryView>

@@ -148,6 +148,17 @@ it('sends the type and brand filters to the server', async () => {
   expect(getSearchParams()).toMatchObject({ type: 'cafe', brandId: 'brand-canarias' });
 });
 
+it('filters by a variant that was searched for by name', async () => {
+  mockList('/brands', [buildBrand()]);
+  await renderScreen(StoreFinderScreen);
+  await pressButton('Brand');
+
+  await fillField('Search brands and variants', 'tradicional');
+  await pressButton('Canarias Tradicional');
+
+  expect(getSearchParams().variantId).toBe('variant-tradicional');
+});
+
 describe('opened for a variant', () => {
   const params = { variantId: 'variant-tradicional' };
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SelectedStoreCard } from './SelectedStoreCard';
@@ -19,7 +19,7 @@ import {
 import { calculateDistanceKm } from '../../../lib/geo';
 import { SEARCH_RADIUS_KM } from '../../../lib/stores';
 import { useServices } from '../../../services/ServicesContext';
-import { createThemedStyles, spacing } from '../../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 
 const MIN_NEW_AREA_DISTANCE_KM = 1;
 
@@ -71,7 +71,7 @@ export function StoreMap({
       >
         {toolbar}
       </View>
-      <Column flex={1} align="center" style={styles.overlay}>
+      <Column flex={1} align="center" style={[styles.overlay, styles.uncoveredArea]}>
         {calculateDistanceKm(origin, region) > MIN_NEW_AREA_DISTANCE_KM && (
           <Chip
             isSelected
@@ -84,7 +84,7 @@ export function StoreMap({
       </Column>
       <Column
         gap="sm"
-        style={[styles.overlay, styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+        style={[styles.overlay, styles.footer, { paddingBottom: bottomInset }]}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         <Row justify="space-between" style={styles.overlay}>
@@ -97,18 +97,25 @@ export function StoreMap({
             onPress={location.selectPosition}
           />
         </Row>
-        {selectedStore ? (
-          <SelectedStoreCard store={selectedStore} position={location.position} />
-        ) : (
-          notice
-        )}
-        {query.currentData ? (
-          stores.length === 0 && emptyState
-        ) : (
-          <Card>
-            <QueryView isCompact query={query} skeleton={<Skeleton height={20} />} />
-          </Card>
-        )}
+        {/* With large text, the cards are taller than a small screen. */}
+        <ScrollView
+          bounces={false}
+          style={styles.cardViewport}
+          contentContainerStyle={styles.cards}
+        >
+          {selectedStore ? (
+            <SelectedStoreCard store={selectedStore} position={location.position} />
+          ) : (
+            notice
+          )}
+          {query.currentData ? (
+            stores.length === 0 && emptyState
+          ) : (
+            <Card>
+              <QueryView isCompact query={query} skeleton={<Skeleton height={20} />} />
+            </Card>
+          )}
+        </ScrollView>
       </Column>
     </View>
   );
@@ -117,5 +124,8 @@ export function StoreMap({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surfaceVariant },
   overlay: { pointerEvents: 'box-none' },
-  footer: { paddingHorizontal: spacing.lg },
+  uncoveredArea: { minHeight: MIN_TOUCH_SIZE },
+  footer: { flexShrink: 1, paddingHorizontal: spacing.lg },
+  cardViewport: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  cards: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

@@ -12,6 +12,7 @@ function EditStoreForm({ store }) {
   const [updateStore] = useUpdateStoreMutation();
   const form = useApiForm({
     defaultValues: buildStoreValues(store),
+    draftKey: `store:${store.id}`,
     inlineErrorFields: INLINE_ERROR_FIELDS,
     async onSubmit(values) {
       await updateStore({ storeId: store.id, ...buildStoreRequest(values) }).unwrap();

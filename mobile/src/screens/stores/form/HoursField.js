@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { HoursSheet } from './HoursSheet';
 import { useWeekSchedule } from '../../../components/stores/useWeekSchedule';
 import { FieldError, ListGroup, ListRow, useSheet } from '../../../components/ui';
-import { hasOpeningHours, WEEKDAYS } from '../../../lib/openingHours';
-
-const WORKDAYS = WEEKDAYS.slice(0, 5);
+import { hasOpeningHours, WORKDAYS } from '../../../lib/openingHours';
 
 export function HoursField({ control, isRequired = false }) {
   const { t } = useTranslation();
@@ -30,12 +28,12 @@ export function HoursField({ control, isRequired = false }) {
     <>
       <ListGroup>
         {hasOpeningHours(hours) ? (
-          schedule.map(({ weekday, name, hoursText }) => (
+          schedule.map(({ weekday, name, intervalTexts }) => (
             <ListRow
               key={weekday}
               hasChevron
               title={name}
-              subtitle={hoursText}
+              subtitle={intervalTexts.join('\n')}
               onPress={() => editDays([weekday])}
             />
           ))

@@ -13,9 +13,10 @@ import {
   Sheet,
   useSheet,
 } from '../../../components/ui';
-import { ALL_DAY_INTERVAL, isAllDay } from '../../../lib/openingHours';
+import { ALL_DAY_INTERVAL, isAllDay, WORKDAYS } from '../../../lib/openingHours';
 
 const DEFAULT_INTERVAL = { open: '09:00', close: '20:00' };
+const WEEKEND_DAYS = ['sat', 'sun'];
 
 /** Edits one day's hours and copies them to every selected weekday. */
 export function HoursSheet({ initialWeekdays, initialIntervals, onSave }) {
@@ -45,6 +46,17 @@ export function HoursSheet({ initialWeekdays, initialIntervals, onSave }) {
     onSave(Object.fromEntries(weekdays.map((weekday) => [weekday, dayHours])));
   }
 
+  const findDay = (weekday) => days.find((day) => day.weekday === weekday);
+  const renderDayChip = ({ weekday, name, shortName }) => (
+    <Chip
+      key={weekday}
+      role="checkbox"
+      aria-label={name}
+      label={shortName}
+      isSelected={weekdays.includes(weekday)}
+      onPress={() => toggleWeekday(weekday)}
+    />
+  );
   const modeOptions = [
     { value: 'open', label: t('hours.status.open') },
     { value: 'allDay', label: t('hours.allDay') },
@@ -64,16 +76,10 @@ export function HoursSheet({ initialWeekdays, initialIntervals, onSave }) {
           {t('hours.applyTo')}
         </AppText>
         <Row wrap gap="xs">
-          {days.map(({ weekday, name, shortName }) => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              aria-label={name}
-              label={shortName}
-              isSelected={weekdays.includes(weekday)}
-              onPress={() => toggleWeekday(weekday)}
-            />
-          ))}
+          {WORKDAYS.map(findDay).map(renderDayChip)}
+        </Row>
+        <Row wrap gap="xs">
+          {WEEKEND_DAYS.map(findDay).map(renderDayChip)}
         </Row>
       </Column>
       <Button label={t('common.done')} disabled={weekdays.length === 0} onPress={saveHours} />
