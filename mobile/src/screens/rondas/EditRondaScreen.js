@@ -20,17 +20,16 @@ function EditRondaForm({ ronda: { id, name, description, topic, visibility } }) 
     },
   });
   const selectedVisibility = useWatch({ control: form.control, name: 'visibility' });
+  const becomesPublic = visibility === 'invite' && selectedVisibility === 'public';
 
   return (
     <FormScreen
       title={t('rondas.form.editTitle')}
       form={form}
       submitLabel={t('common.saveChanges')}
+      footer={becomesPublic && <Notice tone="warning" message={t('rondas.form.historyNotice')} />}
     >
       <RondaFields form={form} />
-      {visibility === 'invite' && selectedVisibility === 'public' && (
-        <Notice tone="warning" message={t('rondas.form.historyNotice')} />
-      )}
     </FormScreen>
   );
 }

@@ -42,3 +42,9 @@ it('explains a replaced code', async () => {
 
   expect(screen.getByText(/^That code doesn't open any Ronda/)).toBeOnTheScreen();
 });
+
+it('explains a link without a code', async () => {
+  await renderScreen(InviteLinkScreen);
+
+  expect(screen.getByText(/^That code doesn't open any Ronda/)).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { JoinedRondaCard } from './JoinedRondaCard';
 import { useListJoinedRondasQuery } from '../../api/rondas';
@@ -25,11 +26,14 @@ function Introduction({ isGuest = false }) {
 }
 
 function JoinedRondaCards() {
-  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const feedRevision = useSelector((state) => state.feedRevision);
   const rondasQuery = useListJoinedRondasQuery();
   const { refetch } = rondasQuery;
   // A tab stays mounted, so its counts of new check-ins and stories would go stale.
-  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
+  useEffect(() => {
+    if (isFocused) refetch();
+  }, [isFocused, feedRevision, refetch]);
 
   return (
     <QueryView

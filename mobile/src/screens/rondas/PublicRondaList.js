@@ -30,7 +30,7 @@ function PublicRondaRow({ ronda }) {
         <RondaThumbnail ronda={ronda} />
         <Column gap="none" flex={1}>
           <AppText variant="rowTitle">{ronda.name}</AppText>
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {ronda.description || t(`rondas.topics.${ronda.topic}`)}
           </AppText>
           <AppText variant="caption" color="onSurfaceSubtle">

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { RondaSearchScreen } from './RondaSearchScreen';
 import { RondasScreen } from './RondasScreen';
@@ -11,6 +11,7 @@ import {
   renderScreen,
 } from '../../../test/render';
 import { buildRonda } from '../../../test/rondaFactories';
+import { feedChanged } from '../../state/feedRevisionSlice';
 
 const publicRonda = buildRonda({
   id: 'ronda-2',
@@ -34,6 +35,17 @@ it.each([
   await renderScreen(RondasScreen);
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+it('updates the count of new check-ins while the tab is open', async () => {
+  const { store } = await renderScreen(RondasScreen);
+  mockList('/me/rondas', [buildRonda({ newCheckinCount: 1 })]);
+
+  act(() => {
+    store.dispatch(feedChanged());
+  });
+
+  expect(await screen.findByText('1 new check-in')).toBeOnTheScreen();
 });
 
 it('explains Rondas to a user without any', async () => {
