@@ -43,6 +43,15 @@ async def test_ten_wrong_codes_return_429(factory, user, ronda):
     assert (response.status_code, response.headers["Retry-After"]) == (429, "900")
 
 
+async def test_hundred_wrong_codes_of_guest_return_429(client, ronda):
+    for _ in range(100):
+        await client.get("/invite/ronda", params={"code": "ABCDE23456"})
+
+    response = await client.get("/invite/ronda", params={"code": ronda["inviteCode"]})
+
+    assert response.status_code == 429
+
+
 async def test_member_never_receives_invite_code(client, member, ronda, ronda_path):
     for path in (ronda_path, "/me/rondas"):
         response = await client.get(path, headers=member.headers)

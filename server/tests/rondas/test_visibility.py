@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from mateada.rondas.models import Ronda
+from mateada.rondas.models import PostShare, Ronda
 from tests.factories import get_item_values
 from tests.rondas.factories import (
     NON_MEMBER_RELATIONSHIPS,
@@ -105,6 +105,20 @@ class TestRondaMadePublic:
         response = await client.get("/feed", headers=user.headers)
 
         assert get_item_values(response) == [later_post["id"]]
+
+    async def test_other_ronda_does_not_reveal_earlier_share(
+        self, client, factory, session_factory, clock, owner, user, ronda_path, post
+    ):
+        other_ronda = await create_ronda(factory, owner, members=[user])
+        share = PostShare(
+            post_id=post["id"], ronda_id=other_ronda["id"], created_at=clock.get_time()
+        )
+        async with session_factory.begin() as db_session:
+            db_session.add(share)
+
+        response = await client.get(f"{ronda_path}/posts", headers=user.headers)
+
+        assert get_item_values(response) == []
 
     async def test_code_reveals_earlier_checkin(self, factory, list_revealing_routes, user, ronda):
         await post_invite_code(factory, user, ronda["inviteCode"])

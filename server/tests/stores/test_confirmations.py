@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from mateada.stores.models import Store
+from mateada.users.models import User
 from tests.stores.factories import create_store, get_store, post_confirmation
 
 
@@ -23,6 +24,15 @@ async def test_repeated_confirmation_counts_once(factory, user):
     response = await post_confirmation(factory, store, user)
 
     assert response.json()["missingConfirmationCount"] == 2
+
+
+async def test_confirmation_of_deleted_account_does_not_count(factory, user, clock):
+    store = await create_store(factory)
+    await post_confirmation(factory, store, user)
+
+    await factory.update_row(User, user.id, deleted_at=clock.get_time())
+
+    assert (await get_store(factory, store))["missingConfirmationCount"] == 3
 
 
 async def test_author_confirmation_updates_date_without_counting(factory, user, clock):
