@@ -42,45 +42,46 @@ def select_by_status(
     return references.where(model.status == literal_column(f"'{status}'"), ~model.hidden)
 
 
-def select_queue(references: AnySelect, *, is_hidden_only: bool = False) -> AnySelect:
-    subquery = references.subquery()
-    targets = select_targets(subquery)
-    if is_hidden_only:
-        targets = targets.where(targets.selected_columns.hidden)
-    return targets.add_columns(subquery.c.queued_at, subquery.c.target_id)
-
-
-QUEUES = {
-    QueueName.REPORTS: select_queue(group_by_target(Report).where(IS_REPORT_OPEN)),
-    QueueName.PENDING_STORES: select_queue(select_by_status(TargetType.STORE, Store, "pending")),
-    QueueName.PENDING_BRANDS: select_queue(select_by_status(TargetType.BRAND, Brand, "pending")),
+QUEUE_REFERENCES = {
+    QueueName.REPORTS: group_by_target(Report).where(IS_REPORT_OPEN),
+    QueueName.PENDING_STORES: select_by_status(TargetType.STORE, Store, "pending"),
+    QueueName.PENDING_BRANDS: select_by_status(TargetType.BRAND, Brand, "pending"),
     # The variants of a pending brand are approved with it.
-    QueueName.PENDING_VARIANTS: select_queue(
-        select_by_status(TargetType.VARIANT, Variant, "pending")
-        .join_from(Variant, Brand)
-        .where(Brand.status == CatalogStatus.ACTIVE, ~Brand.hidden)
+    QueueName.PENDING_VARIANTS: select_by_status(TargetType.VARIANT, Variant, "pending")
+    .join_from(Variant, Brand)
+    .where(Brand.status == CatalogStatus.ACTIVE, ~Brand.hidden),
+    QueueName.CLOSED_STORES: select_by_status(TargetType.STORE, Store, "closed"),
+    QueueName.HIDDEN: group_by_target(ModerationAction).where(
+        ModerationAction.type == ActionType.HIDE
     ),
-    QueueName.CLOSED_STORES: select_queue(select_by_status(TargetType.STORE, Store, "closed")),
-    QueueName.HIDDEN: select_queue(
-        group_by_target(ModerationAction).where(ModerationAction.type == ActionType.HIDE),
-        is_hidden_only=True,
-    ),
-    QueueName.SUSPENDED: select_queue(
-        select_references(build_type_literal(TargetType.USER), User.id, User.suspended_at).where(
-            ~User.is_active
-        )
-    ),
+    QueueName.SUSPENDED: select_references(
+        build_type_literal(TargetType.USER), User.id, User.suspended_at
+    ).where(~User.is_active, User.deleted_at.is_(None)),
 }
-PAGE_STATEMENTS = {
-    name: paginate_by_time(
+
+
+def select_queue(name: QueueName) -> AnySelect:
+    references = QUEUE_REFERENCES[name].subquery()
+    targets = select_targets(references).add_columns(references.c.queued_at, references.c.target_id)
+    return targets.where(targets.selected_columns.hidden) if name is QueueName.HIDDEN else targets
+
+
+def select_queue_page(name: QueueName) -> AnySelect:
+    queue = select_queue(name)
+    return paginate_by_time(
         queue, queue.selected_columns.queued_at, queue.selected_columns.target_id
     )
-    for name, queue in QUEUES.items()
-}
-COUNT_STATEMENTS = {
-    name: select(func.count()).select_from(queue.limit(MAX_TARGET_COUNT).subquery())
-    for name, queue in QUEUES.items()
-}
+
+
+def select_queue_count(name: QueueName) -> AnySelect:
+    # Reports and log entries can outlive their target, so only those queues must read it.
+    needs_target = name in (QueueName.REPORTS, QueueName.HIDDEN)
+    rows = select_queue(name) if needs_target else QUEUE_REFERENCES[name]
+    return select(func.count()).select_from(rows.limit(MAX_TARGET_COUNT).subquery())
+
+
+PAGE_STATEMENTS = {name: select_queue_page(name) for name in QueueName}
+COUNT_STATEMENTS = {name: select_queue_count(name) for name in QueueName}
 
 
 async def list_queues(context: ModerationContext) -> list[QueueSummary]:
