@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen } from '@testing-library/react-native';
 
+import { UserRow } from './UserRow';
 import { OTHER_USER } from '../../../test/communityFactories';
 import { pressButton, renderWithProviders } from '../../../test/render';
-import { UserRow } from './UserRow';
 
 const Stack = createNativeStackNavigator();
 

@@ -6,6 +6,7 @@ import { RatingStars } from '../../components/catalog/Rating';
 import { AppText, Column, Row } from '../../components/ui';
 import { getFlagEmoji } from '../../i18n/countries';
 import { useLocale } from '../../i18n/LocaleProvider';
+import { getBrandDescription } from '../../lib/catalogEntries';
 
 // In a narrower window, a title such as "Aguantadora" would wrap inside the word.
 const MIN_TITLE_WINDOW_WIDTH = 360;
@@ -16,8 +17,6 @@ export function BrandOverview({ brand, variant = { brand } }) {
   const { formatCountry, formatRating, language } = useLocale();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_TITLE_WINDOW_WIDTH;
-  // A brand that a user added is described in that user's language only.
-  const description = brand.description[language] ?? Object.values(brand.description)[0];
 
   return (
     <Row gap="md">
@@ -43,7 +42,7 @@ export function BrandOverview({ brand, variant = { brand } }) {
           </AppText>
         </Row>
         <AppText variant="caption" color="onSurfaceVariant">
-          {description}
+          {getBrandDescription(brand, language)}
         </AppText>
       </Column>
     </Row>

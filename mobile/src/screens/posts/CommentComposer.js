@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,6 +15,7 @@ import {
   useDiscardConfirmation,
 } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useDraft } from '../../hooks/useDraft';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { countCharacters } from '../../lib/text';
 import { useAuthGuard } from '../../navigation/AuthGuard';
@@ -30,9 +32,12 @@ export function CommentComposer({ postId, inputRef, onPosted }) {
   const requireAuth = useAuthGuard();
   const currentUser = useCurrentUser();
   const [createComment, { error, isLoading }] = useCreateCommentMutation();
-  const [text, setText] = useState('');
-  // Changes only after a success, so that a retry after a lost response posts nothing twice.
-  const [idempotencyKey, setIdempotencyKey] = useState(randomUUID);
+  // The key changes only after a success, so that a retry after a lost response posts nothing twice.
+  const [initialKey] = useState(randomUUID);
+  const form = useForm({ defaultValues: { text: '', idempotencyKey: initialKey } });
+  const { field } = useController({ control: form.control, name: 'text' });
+  const { value: text, onChange: setText } = field;
+  useDraft(form, `comment:${postId}`);
   // `isLoading` would update too late for the second tap of a double tap.
   const isSendingRef = useRef(false);
   const length = countCharacters(text.trim());
@@ -42,12 +47,12 @@ export function CommentComposer({ postId, inputRef, onPosted }) {
   async function sendComment() {
     if (isSendingRef.current) return;
     isSendingRef.current = true;
-    const { data: comment } = await createComment({ postId, text, idempotencyKey });
+    const { data: comment } = await createComment({ postId, ...form.getValues() });
     isSendingRef.current = false;
     if (!comment) return;
-    setIdempotencyKey(randomUUID());
+    form.setValue('idempotencyKey', randomUUID());
     // Keeps whatever was typed during the request.
-    setText((currentText) => currentText.replace(text, ''));
+    setText(form.getValues('text').replace(text, ''));
     onPosted(comment.id);
   }
 

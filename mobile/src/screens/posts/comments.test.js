@@ -5,6 +5,7 @@ import { buildComment, OTHER_USER } from '../../../test/communityFactories';
 import { buildReview, buildUserSummary } from '../../../test/factories';
 import { getRequestBodies, getRequests, mockApi, mockList } from '../../../test/mockApi';
 import { advanceTime, fillField, pressButton, renderScreen } from '../../../test/render';
+import { draftSaved } from '../../state/draftsSlice';
 
 const COMMENTS_URL = '/posts/review-1/comments';
 
@@ -126,6 +127,16 @@ describe('composer', () => {
 
     const [firstBody, secondBody] = getRequestBodies('post', COMMENTS_URL);
     expect(secondBody.idempotencyKey).not.toBe(firstBody.idempotencyKey);
+  });
+
+  it('sends a restored draft with its idempotencyKey', async () => {
+    const values = { text: 'Salud!', idempotencyKey: 'saved-key' };
+    mockApi.onPost(COMMENTS_URL).reply(201, buildComment());
+    await renderThread({ actions: [draftSaved({ key: 'comment:review-1', values })] });
+
+    await pressButton('Post comment');
+
+    expect(getRequestBodies('post', COMMENTS_URL)).toEqual([values]);
   });
 
   it('keeps the text and shows why a comment was refused', async () => {
