@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import { chooseFile } from '../support/media';
+import { createRonda } from '../support/rondas';
 import { createStory, getScenePath } from '../support/stories';
 
 test('Story Viewer', async ({ api, app, captureScreen, t }) => {
@@ -22,15 +23,23 @@ test('Story Viewer', async ({ api, app, captureScreen, t }) => {
   await captureScreen('story-delete');
 });
 
+test('Stories on Ronda Detail', async ({ api, app, captureScreen, t }) => {
+  await app.openPath('/rondas', await api.logInDemoUser());
+  await app.pressButton(/Amargos del Sur/);
+  await app.getByRole('heading', t('rondas.checkins')).scrollIntoViewIfNeeded();
+  await captureScreen('story-list-ronda');
+});
+
 test('Story Viewer for the owner of a Ronda', async ({ api, app, page, captureScreen, t }) => {
   const session = await api.createUser();
   const author = await api.createUser('Santiago Pereyra Etcheverry');
-  const data = { name: 'Amargos de la Rambla', visibility: 'invite' };
-  const { id, inviteCode } = await api.sendRequest('POST', '/rondas', { session, data });
-  await api.sendRequest('POST', '/rondas/join', { session: author, data: { inviteCode } });
+  const ronda = await createRonda(api, session, {
+    name: 'Amargos de la Rambla',
+    members: [author],
+  });
   const story = await createStory(api, author, {
     audience: 'ronda',
-    rondaId: id,
+    rondaId: ronda.id,
     caption: 'Four hours of climbing for this one. Water still hot.',
   });
   await page.route(API_URL + story.mediaUrl, (route) => route.abort());
@@ -49,6 +58,11 @@ test('Story Viewer for the owner of a Ronda', async ({ api, app, page, captureSc
 test('Unavailable story', async ({ api, app, captureScreen }) => {
   await app.openPath(`/stories/${randomUUID()}`, await api.createUser());
   await captureScreen('story-unavailable');
+});
+
+test('Story Viewer for a guest', async ({ app, captureScreen }) => {
+  await app.openPath(`/stories/${randomUUID()}`);
+  await captureScreen('story-guest');
 });
 
 test('Story Composer', async ({ api, app, page, context, captureScreen, t }) => {

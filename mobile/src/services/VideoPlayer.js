@@ -54,5 +54,5 @@ export function VideoPlayer({
 }
 
 const styles = StyleSheet.create({
-  video: { position: 'absolute', width: '100%', height: '100%' },
+  video: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
 });

@@ -1,10 +1,25 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { MAX_VIDEO_SECONDS } from '../lib/mediaLimits';
 
 const JPEG_QUALITY = 0.85;
 const PICKER_MEDIA_TYPES = { photo: 'images', video: 'videos' };
+
+// Cameras record 1080p at up to about 20 Mbit/s, which exceeds the 50 MB limit after 20 seconds.
+const MAX_FULL_HD_SECONDS = 20;
+const VIDEO_OPTIONS = Platform.select({
+  // The picker passes neither a quality nor a size limit to Android's camera app.
+  android: { videoMaxDuration: MAX_FULL_HD_SECONDS },
+  ios: {
+    videoMaxDuration: MAX_VIDEO_SECONDS,
+    // Applies to recordings. The larger iFrame qualities have a higher bit rate than 1080p.
+    videoQuality: ImagePicker.UIImagePickerControllerQualityType.VGA640x480,
+    // Applies to library videos. Brings 4K under the size limit, in a codec that every phone plays.
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+  },
+});
 
 /** @param {'camera' | 'library'} source */
 async function requestPermission(source) {
@@ -22,9 +37,7 @@ async function pickAsset({ source, mediaTypes, cropsToSquare }) {
     mediaTypes: mediaTypes.map((type) => PICKER_MEDIA_TYPES[type]),
     allowsEditing: cropsToSquare,
     aspect: [1, 1],
-    videoMaxDuration: MAX_VIDEO_SECONDS,
-    // iOS only. Brings a 4K video under the size limit, in a codec that every phone plays.
-    videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+    ...VIDEO_OPTIONS,
   });
   if (canceled) return null;
   const [{ type, uri, duration }] = assets;

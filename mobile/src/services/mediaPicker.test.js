@@ -1,5 +1,10 @@
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  UIImagePickerControllerQualityType,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { mediaPicker } from './mediaPicker';
 
@@ -34,6 +39,19 @@ it('resolves to null when the camera is cancelled', async () => {
   launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await mediaPicker.pickAsset({ source: 'camera', mediaTypes: ['photo'] })).toBeNull();
+});
+
+it('limits a recording by quality on iOS and by duration on Android', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await mediaPicker.pickAsset({ source: 'camera', mediaTypes: ['video'] });
+
+  expect(launchCameraAsync.mock.lastCall[0]).toMatchObject(
+    Platform.select({
+      android: { videoMaxDuration: 20 },
+      ios: { videoMaxDuration: 30, videoQuality: UIImagePickerControllerQualityType.VGA640x480 },
+    }),
+  );
 });
 
 it.each([

@@ -1,8 +1,7 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, FieldError } from '../ui';
-import { useMediaPicker } from './useMediaPicker';
+import { useMediaField } from './useMediaField';
 
 /**
  * Adds, replaces or removes a form's `photo`, an `Attachment` or null. Also takes the options of
@@ -12,26 +11,17 @@ import { useMediaPicker } from './useMediaPicker';
  */
 export function PhotoButton({ control, upload, ...pickerOptions }) {
   const { t } = useTranslation();
-  const { showMediaSources, isPreparing } = useMediaPicker({
-    ...pickerOptions,
-    onPicked: (photo) => field.onChange(photo),
-  });
-  const { field, fieldState, formState } = useController({
-    control,
-    name: 'photo',
-    // Submitting while the photo is being resized would post without it.
-    rules: { validate: () => !isPreparing || t('media.notReady') },
-  });
+  const field = useMediaField({ control, name: 'photo', ...pickerOptions });
 
   function showOptions() {
     const removeAction = {
       label: t('media.removePhoto'),
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => field.onChange(null),
+      onPress: field.removeAttachment,
     };
-    showMediaSources(
-      field.value
+    field.showMediaSources(
+      field.attachment
         ? { title: t('media.changePhoto'), extraActions: [removeAction] }
         : { title: t('media.addPhoto') },
     );
@@ -48,7 +38,7 @@ export function PhotoButton({ control, upload, ...pickerOptions }) {
     );
   }
 
-  const idleLabels = field.value
+  const idleLabels = field.attachment
     ? { label: t('media.change'), 'aria-label': t('media.changePhoto') }
     : { label: t('media.addPhoto') };
   return (
@@ -56,11 +46,11 @@ export function PhotoButton({ control, upload, ...pickerOptions }) {
       <Chip
         role="button"
         icon="camera-outline"
-        {...(isPreparing ? { label: t('media.preparing') } : idleLabels)}
-        disabled={formState.isSubmitting || isPreparing}
+        {...(field.isPreparing ? { label: t('media.preparing') } : idleLabels)}
+        disabled={field.isSubmitting || field.isPreparing}
         onPress={showOptions}
       />
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={field.errorMessage} />
     </>
   );
 }

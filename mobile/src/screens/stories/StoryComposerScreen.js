@@ -51,7 +51,7 @@ export function StoryComposerScreen({ route }) {
       {!isOnline && (
         <Notice tone="warning" icon="cloud-offline-outline" message={t('stories.offline')} />
       )}
-      <StoryMediaField control={form.control} isLocked={form.isSubmitting} />
+      <StoryMediaField control={form.control} />
       <FormTextField
         multiline
         isLabelHidden

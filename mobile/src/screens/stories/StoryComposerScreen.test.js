@@ -88,6 +88,18 @@ it('requires a photo or video', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Add a photo or a video.');
 });
 
+it('does not post the previous photo while its replacement is being resized', async () => {
+  const { services } = await renderWithPhoto();
+  services.mediaPicker.resizePhoto.mockReturnValue(new Promise(() => {}));
+  await pressButton('Change photo or video');
+  await pressButton('Choose from library');
+
+  await pressButton('Share story');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Almost ready/);
+  expect(getRequestBodies('post', '/stories')).toEqual([]);
+});
+
 it('refuses a caption of 151 characters', async () => {
   await renderWithPhoto();
   await fillField('Caption', 'a'.repeat(151));

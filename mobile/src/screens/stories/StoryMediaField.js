@@ -1,8 +1,7 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useMediaPicker } from '../../components/media/useMediaPicker';
+import { useMediaField } from '../../components/media/useMediaField';
 import { VideoPreview } from '../../components/media/VideoPreview';
 import {
   AppText,
@@ -18,7 +17,8 @@ import {
 import { MAX_VIDEO_SECONDS } from '../../lib/mediaLimits';
 import { artColors, createThemedStyles, radii, spacing } from '../../theme';
 
-const PREVIEW_HEIGHT_FRACTION = 0.48;
+// Leaves the first Ronda choice in view below the preview.
+const PREVIEW_HEIGHT_FRACTION = 0.42;
 
 function SourceButton({ icon, label, onPress }) {
   const styles = useStyles();
@@ -78,23 +78,11 @@ function PhotoPreview({ uri }) {
   );
 }
 
-/** Offers the camera and the library, then previews the form's `attachment`. */
-export function StoryMediaField({ control, isLocked }) {
+/** @param {{field: ReturnType<typeof useMediaField>}} props */
+function PreviewFrame({ field: { attachment, isPreparing, isSubmitting, showMediaSources } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
-  const {
-    field: { value: attachment, onChange },
-    fieldState,
-  } = useController({
-    control,
-    name: 'attachment',
-    rules: { required: t('stories.mediaRequired') },
-  });
-  const { pickMedia, showMediaSources, isPreparing } = useMediaPicker({
-    mediaTypes: ['photo', 'video'],
-    onPicked: onChange,
-  });
   const frameStyle = [styles.frame, { height: windowHeight * PREVIEW_HEIGHT_FRACTION }];
 
   if (isPreparing) {
@@ -108,14 +96,6 @@ export function StoryMediaField({ control, isLocked }) {
       </View>
     );
   }
-  if (!attachment) {
-    return (
-      <>
-        <MediaSources onSelect={pickMedia} />
-        <FieldError message={fieldState.error?.message} />
-      </>
-    );
-  }
 
   const Preview = attachment.type === 'video' ? VideoPreview : PhotoPreview;
   return (
@@ -125,10 +105,31 @@ export function StoryMediaField({ control, isLocked }) {
         variant="floating"
         icon="swap-horizontal"
         label={t('stories.changeMedia')}
-        disabled={isLocked}
+        disabled={isSubmitting}
         onPress={() => showMediaSources({ title: t('stories.changeMedia') })}
       />
     </View>
+  );
+}
+
+/** Offers the camera and the library, then previews the form's `attachment`. */
+export function StoryMediaField({ control }) {
+  const { t } = useTranslation();
+  const field = useMediaField({
+    control,
+    name: 'attachment',
+    requiredMessage: t('stories.mediaRequired'),
+    mediaTypes: ['photo', 'video'],
+  });
+  return (
+    <>
+      {field.attachment || field.isPreparing ? (
+        <PreviewFrame field={field} />
+      ) : (
+        <MediaSources onSelect={field.pickMedia} />
+      )}
+      <FieldError message={field.errorMessage} />
+    </>
   );
 }
 

@@ -1,12 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { StoryViewerScreen } from './StoryViewerScreen';
+import { StoryViewsScreen } from './StoryViewsScreen';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { changeAppState } from '../../../test/realtime';
-import { advanceTime, pressButton, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../../test/render';
+import {
+  advanceTime,
+  pressButton,
+  PREVIOUS_SCREEN_TEXT,
+  renderScreen,
+  renderWithProviders,
+} from '../../../test/render';
 import { buildOwnStory, buildRondaStory, buildStory } from '../../../test/storyFactories';
 
 const PHOTO_DURATION_MS = 6000;
@@ -72,6 +80,16 @@ it('neither advances nor records a view while the photo loads', async () => {
   expect(mockApi.history.post).toEqual([]);
 });
 
+it('records one view of a story that is played twice', async () => {
+  await playPhoto('first');
+  await performGesture('next-tap');
+
+  await performGesture('previous-tap');
+  await firePhotoEvent('load');
+
+  expect(mockApi.history.post.map(({ url }) => url)).toEqual(['/stories/first/views']);
+});
+
 it('preloads the next story without playing it or recording a view', async () => {
   await playPhoto('second');
 
@@ -106,6 +124,27 @@ it.each([
   await playPhoto('own');
 
   await pausePlayback();
+  await advanceTime(PHOTO_DURATION_MS);
+
+  expect(screen.getByText('own', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('pauses under another screen', async () => {
+  const Stack = createNativeStackNavigator();
+  mockList('/stories/own/views', []);
+  await renderWithProviders(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen
+        name="StoryViewer"
+        component={StoryViewerScreen}
+        initialParams={{ storyId: 'own' }}
+      />
+      <Stack.Screen name="StoryViews" component={StoryViewsScreen} />
+    </Stack.Navigator>,
+  );
+  await firePhotoEvent('load');
+
+  await pressButton('Seen by 3');
   await advanceTime(PHOTO_DURATION_MS);
 
   expect(screen.getByText('own', { includeHiddenElements: true })).toBeOnTheScreen();

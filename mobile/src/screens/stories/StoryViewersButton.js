@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../components/ui';
-import { artColors, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { artColors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 
 /** @param {{story: import('../../api/stories').Story}} props */
 export function StoryViewersButton({ story }) {
@@ -29,6 +29,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    // Creates a background drawable, without which Android passes taps on to StoryGestures.
+    borderRadius: radii.control,
   },
   label: { color: artColors.paper },
 });
