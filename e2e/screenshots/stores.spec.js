@@ -50,13 +50,13 @@ test('Map without a position', async ({ app, captureScreen, context, t }) => {
 
 test('Store Detail', async ({ api, app, captureScreen, t }) => {
   const session = await api.logInDemoUser();
-  const storeNames = {
-    'detail-online': 'Gourd Post',
-    'detail-pending': 'Kiosco Costanera',
-    detail: 'Casa Verde',
+  const stores = {
+    'detail-online': await findStore(api, 'Gourd Post'),
+    'detail-pending': await findStore(api, 'Kiosco Costanera'),
+    detail: await findStore(api, 'Casa Verde', BARCELONA),
   };
-  for (const [screenName, storeName] of Object.entries(storeNames)) {
-    await app.openPath(`/stores/${(await findStore(api, storeName)).id}`, session);
+  for (const [screenName, store] of Object.entries(stores)) {
+    await app.openPath(`/stores/${store.id}`, session);
     await captureScreen(`stores-${screenName}`);
   }
   await app.getByText(/–/).last().scrollIntoViewIfNeeded();

@@ -16,7 +16,8 @@ export async function createActiveStore(api, data) {
   }
 }
 
-export async function findStore(api, query) {
-  const { items } = await api.sendRequest('GET', '/stores', { params: { query } });
-  return items[0];
+/** With `position`, finds the nearest store of that name. */
+export async function findStore(api, query, position) {
+  const { items } = await api.sendRequest('GET', '/stores', { params: { query, ...position } });
+  return items.find(({ name }) => name === query);
 }

@@ -10,6 +10,18 @@ it('groups positions that share a grid cell', () => {
   expect(buildClusters(POSITIONS, 6).map(({ items }) => items.length)).toEqual([2, 1]);
 });
 
+it.each([
+  [0.01, 1],
+  [0.45, 2],
+])('groups positions %f degrees on either side of a cell corner into %i', (offset, expected) => {
+  const positions = [
+    { lat: offset, lng: offset },
+    { lat: -offset, lng: -offset },
+  ];
+
+  expect(buildClusters(positions, 6)).toHaveLength(expected);
+});
+
 it('centers a cluster on the mean of its positions', () => {
   expect(buildClusters(POSITIONS, 6)[0]).toMatchObject({
     lat: expect.closeTo(41.401, 6),

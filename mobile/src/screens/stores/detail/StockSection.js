@@ -66,6 +66,7 @@ export function StockSection({ store }) {
   const { showResult } = useToast();
   const [confirmStock] = useConfirmStockMutation();
   const [reportStockAbsence] = useReportStockAbsenceMutation();
+  const isEditable = store.status !== 'closed';
   const isInWishlist = useIsInWishlist();
   const isSaved = (stockRow) => isInWishlist(stockRow.variant.id);
   const stockRows = [...store.brands].sort((first, second) => isSaved(second) - isSaved(first));
@@ -85,12 +86,12 @@ export function StockSection({ store }) {
       title: getFullName(variant),
       message: t('stock.lastSeen', { time: formatRelativeTime(confirmedAt, 'long') }),
       actions: [
-        {
+        isEditable && {
           label: t('stock.stillHere'),
           icon: 'checkmark',
           onPress: () => requireAuth(() => confirmVariant(variant)),
         },
-        {
+        isEditable && {
           label: t('stock.notHere'),
           icon: 'close',
           onPress: () => requireAuth(() => reportAbsence(variant)),
@@ -104,7 +105,7 @@ export function StockSection({ store }) {
               variantId: variant.id,
             }),
         },
-      ],
+      ].filter(Boolean),
     });
   }
 
@@ -112,7 +113,7 @@ export function StockSection({ store }) {
     <Column gap="sm">
       <SectionHeader
         title={t('stock.title')}
-        action={store.status !== 'closed' && { label: t('stock.suggest'), onPress: suggestBrand }}
+        action={isEditable && { label: t('stock.suggest'), onPress: suggestBrand }}
       />
       {store.brands.length === 0 ? (
         <Card>

@@ -103,6 +103,14 @@ it('removes a brand that the server dropped after "Not here anymore"', async () 
   expect(screen.getByText(/No brands listed yet/)).toBeOnTheScreen();
 });
 
+it('offers no stock confirmation at a closed store', async () => {
+  await renderStore({ ...stockedStore, status: 'closed' });
+
+  await pressButton(/Canarias Tradicional/);
+
+  expect(screen.queryByText('Still here')).toBeNull();
+});
+
 it.each([true, false])('offers editing according to canEdit=%s', async (canEdit) => {
   await renderStore(buildStore({ canEdit }));
 
