@@ -22,13 +22,14 @@ class FlavorTrait(StrEnum):
 class MatchVerdict(StrEnum):
     RECOMMENDED = auto()
     NEAR_DISLIKED = auto()
+    DISLIKED_TRAIT = auto()
     DISTANT = auto()
 
 
 class TasteMatch(Schema):
-    """`referenceVariant` is the nearest liked variant, or the disliked one for `near_disliked`.
+    """`referenceVariant` is a liked variant for `recommended` and `distant`, else a disliked one.
 
-    `traits` are those that the two have in common.
+    `traits` are those that the two have in common; for `disliked_trait`, only that trait.
     """
 
     verdict: MatchVerdict

@@ -1,5 +1,6 @@
 """Matches variants against the ratings in a user's own reviews."""
 
+from collections import Counter
 from dataclasses import dataclass
 from functools import partial
 from math import dist
@@ -25,8 +26,10 @@ from mateada.recommendations.flavor import (
     calculate_match_percent,
     calculate_mean_flavor,
     list_traits,
+    measure_traits,
 )
 from mateada.recommendations.schemas import (
+    FlavorTrait,
     MatchVerdict,
     Recommendation,
     Recommendations,
@@ -37,6 +40,7 @@ from mateada.visibility.users import VIEWER_ID
 
 MIN_LIKED_RATING = 4
 MAX_DISLIKED_RATING = 2
+MIN_TRAIT_DISLIKE_COUNT = 3
 RECOMMENDATION_COUNT = 20
 
 OWN_REVIEWS_STATEMENT = (
@@ -54,6 +58,7 @@ class Taste:
 
     liked_reviews: dict[Flavor, AnyRow]
     disliked_reviews: dict[Flavor, AnyRow]
+    disliked_traits: set[FlavorTrait]
     reviewed_variant_ids: set[UUID]
 
 
@@ -63,19 +68,32 @@ class Comparison:
     match_percent: int
     flavor: Flavor
     reference_review: AnyRow
+    disliked_trait: FlavorTrait | None = None
+
+
+def count_traits(reviews: list[AnyRow]) -> Counter[FlavorTrait]:
+    return Counter(trait for review in reviews for trait in measure_traits(build_flavor(review)))
+
+
+def find_disliked_traits(
+    liked_reviews: list[AnyRow], disliked_reviews: list[AnyRow]
+) -> set[FlavorTrait]:
+    like_counts = count_traits(liked_reviews)
+    return {
+        trait
+        for trait, dislike_count in count_traits(disliked_reviews).items()
+        if dislike_count >= MIN_TRAIT_DISLIKE_COUNT and dislike_count > like_counts[trait]
+    }
 
 
 async def load_taste(db_session: AsyncSession, *, user_id: UUID) -> Taste:
     reviews = (await db_session.execute(OWN_REVIEWS_STATEMENT, {"viewer_id": user_id})).all()
+    liked_reviews = [review for review in reviews if review.overall >= MIN_LIKED_RATING]
+    disliked_reviews = [review for review in reviews if review.overall <= MAX_DISLIKED_RATING]
     return Taste(
-        liked_reviews={
-            build_flavor(review): review for review in reviews if review.overall >= MIN_LIKED_RATING
-        },
-        disliked_reviews={
-            build_flavor(review): review
-            for review in reviews
-            if review.overall <= MAX_DISLIKED_RATING
-        },
+        liked_reviews={build_flavor(review): review for review in liked_reviews},
+        disliked_reviews={build_flavor(review): review for review in disliked_reviews},
+        disliked_traits=find_disliked_traits(liked_reviews, disliked_reviews),
         reviewed_variant_ids={review.variant_id for review in reviews},
     )
 
@@ -91,6 +109,13 @@ def compare_flavor(flavor: Flavor, taste: Taste) -> Comparison:
         disliked_review = taste.disliked_reviews[nearest_flavor]
         return Comparison(MatchVerdict.NEAR_DISLIKED, match_percent, flavor, disliked_review)
 
+    disliked_traits = [trait for trait in measure_traits(flavor) if trait in taste.disliked_traits]
+    if disliked_traits:
+        trait = disliked_traits[0]
+        flavors = [other for other in taste.disliked_reviews if trait in measure_traits(other)]
+        review = taste.disliked_reviews[min(flavors, key=measure_distance)]
+        return Comparison(MatchVerdict.DISLIKED_TRAIT, match_percent, flavor, review, trait)
+
     is_match = match_percent >= MIN_MATCH_PERCENT
     verdict = MatchVerdict.RECOMMENDED if is_match else MatchVerdict.DISTANT
     return Comparison(verdict, match_percent, flavor, taste.liked_reviews[liked_flavor])
@@ -98,10 +123,11 @@ def compare_flavor(flavor: Flavor, taste: Taste) -> Comparison:
 
 def build_taste_match(comparison: Comparison) -> TasteMatch:
     review = comparison.reference_review
+    shared_traits = list_traits(comparison.flavor, shared_with=build_flavor(review))
     return TasteMatch(
         verdict=comparison.verdict,
         match_percent=comparison.match_percent,
-        traits=list_traits(comparison.flavor, shared_with=build_flavor(review)),
+        traits=[comparison.disliked_trait] if comparison.disliked_trait else shared_traits,
         reference_variant=build_variant_summary(review),
     )
 

@@ -85,6 +85,40 @@ async def test_variant_nearer_to_a_disliked_review_is_not_recommended(client, fa
     assert get_brand_names(await get_recommendations(client, user)) == ["Kraus"]
 
 
+@pytest.fixture
+async def bitter_variant(factory, user):
+    """Nearer to the user's liked review than to those of `create_bitter_reviews`."""
+    await create_reviewed_variant(factory, user, "Amanda", (3, 3, 3), overall=4)
+    return await create_variant(factory, "Sara", (3, 4, 3))
+
+
+async def create_bitter_reviews(factory, user, overall_ratings):
+    for index, overall in enumerate(overall_ratings):
+        await create_reviewed_variant(factory, user, f"Bitter {index}", (2, 5, 5), overall=overall)
+
+
+@pytest.mark.parametrize(
+    ("overall_ratings", "expected_names"),
+    [([1, 2, 3], ["Sara"]), ([1, 2, 2], []), ([1, 2, 2, 5], []), ([1, 2, 2, 4, 5, 5], ["Sara"])],
+)
+async def test_three_dislikes_exclude_a_trait_unless_as_many_likes_have_it(
+    client, factory, user, bitter_variant, overall_ratings, expected_names
+):
+    await create_bitter_reviews(factory, user, overall_ratings)
+
+    assert get_brand_names(await get_recommendations(client, user)) == expected_names
+
+
+async def test_taste_match_names_the_disliked_trait(client, factory, user, bitter_variant):
+    await create_bitter_reviews(factory, user, [1, 2])
+    await create_reviewed_variant(factory, user, "Canarias", (2, 5, 4), overall=2)
+
+    match = (await get_taste_match(client, user, bitter_variant))["match"]
+
+    assert (match["verdict"], match["traits"]) == ("disliked_trait", ["bitter"])
+    assert match["referenceVariant"]["brand"]["name"] == "Canarias"
+
+
 async def test_equal_matches_rank_by_review_count(client, factory, user, playadito):
     await create_variant(factory, "Kraus", (5, 2, 3))
     await create_variant(factory, "Unión", (5, 2, 3), review_count=4)

@@ -18,6 +18,10 @@ it.each([
   [{ traits: ['light'] }, 'Light, like Playadito Tradicional'],
   [{ traits: [] }, 'Close in flavor to Playadito Tradicional'],
   [{ verdict: 'near_disliked' }, 'Closer to Playadito Tradicional, which you rated low'],
+  [
+    { verdict: 'disliked_trait', traits: ['bitter'] },
+    'Bitter, like Playadito Tradicional and others you rated low',
+  ],
   [{ verdict: 'distant' }, 'A change from your favorites. The nearest is Playadito Tradicional'],
 ])('describes the match %j as "%s"', async (overrides, expectedReason) => {
   await renderCard({ match: buildTasteMatch(overrides) });

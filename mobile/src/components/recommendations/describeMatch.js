@@ -9,8 +9,11 @@ export function describeTraits(t, traits) {
 
 /** @param {import('../../api/schema').TasteMatch} match */
 export function describeMatch(t, { verdict, traits, referenceVariant }) {
-  const name = getFullName(referenceVariant);
+  const values = {
+    name: getFullName(referenceVariant),
+    traits: capitalizeText(describeTraits(t, traits)),
+  };
   return verdict === 'recommended' && traits.length > 0
-    ? t('recommendations.sharedTraits', { name, traits: capitalizeText(describeTraits(t, traits)) })
-    : t(`recommendations.verdicts.${verdict}`, { name });
+    ? t('recommendations.sharedTraits', values)
+    : t(`recommendations.verdicts.${verdict}`, values);
 }

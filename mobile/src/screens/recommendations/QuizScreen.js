@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { QuizOption } from './QuizOption';
 import { QuizResults } from './QuizResults';
@@ -12,6 +13,7 @@ import {
   ScrollContent,
   TextButton,
 } from '../../components/ui';
+import { preferencesChanged } from '../../state/preferencesSlice';
 
 const QUESTIONS = [
   { name: 'preparation', options: ['mate', 'terere', 'chimarrao'] },
@@ -19,10 +21,25 @@ const QUESTIONS = [
   { name: 'flavoring', options: ['plain', 'flavored'] },
 ];
 
+/** Saves a complete set of answers, because opening the map from the results closes the quiz. */
+function useQuizAnswers() {
+  const dispatch = useDispatch();
+  const savedAnswers = useSelector((state) => state.preferences.quizAnswers);
+  const [answers, setAnswers] = useState(savedAnswers ?? {});
+
+  function setAnswer(name, option) {
+    const quizAnswers = { ...answers, [name]: option };
+    setAnswers(quizAnswers);
+    const isComplete = QUESTIONS.every((question) => quizAnswers[question.name]);
+    if (isComplete) dispatch(preferencesChanged({ quizAnswers }));
+  }
+
+  return [answers, setAnswer];
+}
+
 export function QuizScreen() {
   const { t } = useTranslation();
-  const [answers, setAnswers] = useState({});
-  const setAnswer = (name, option) => setAnswers({ ...answers, [name]: option });
+  const [answers, setAnswer] = useQuizAnswers();
   const clearAnswer = (name) => setAnswer(name, null);
   const questionIndex = QUESTIONS.findIndex(({ name }) => !answers[name]);
   const question = QUESTIONS[questionIndex];

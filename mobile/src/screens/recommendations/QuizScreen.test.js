@@ -5,6 +5,7 @@ import { buildBrandVariant } from '../../../test/discoveryFactories';
 import { getRequests, mockList } from '../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../test/render';
 import { buildStore, mockStoreSearch } from '../../../test/storeFactories';
+import { preferencesChanged } from '../../state/preferencesSlice';
 
 async function completeQuiz({
   traits = ['smooth', 'mild'],
@@ -49,6 +50,18 @@ it('changes one answer and keeps the others', async () => {
     strength: 'strong',
     flavoring: 'plain',
   });
+});
+
+it('reopens on the results of the last answers', async () => {
+  const { store } = await completeQuiz();
+  screen.unmount();
+
+  await renderScreen(QuizScreen, {
+    user: null,
+    actions: [preferencesChanged(store.getState().preferences)],
+  });
+
+  expect(await screen.findByText('Casa Verde')).toBeOnTheScreen();
 });
 
 it('returns to the previous question', async () => {

@@ -4,7 +4,8 @@ import { ColumnChart } from '../../components/statistics/ColumnChart';
 import { Card, SectionHeader } from '../../components/ui';
 import { useLocale } from '../../i18n/LocaleProvider';
 
-const AXIS_HOURS = [0, 6, 12, 18];
+// Four labels such as "12:00 a. m." run together at 320 pt.
+const AXIS_HOURS = [0, 8, 16];
 
 /** @param {{hours: import('../../api/schema').HourCount[]}} props */
 export function HourChartCard({ hours }) {
