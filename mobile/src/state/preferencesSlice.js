@@ -8,6 +8,7 @@ export const preferencesSlice = createSlice({
     language: 'system',
     hasSeenPushPrompt: false,
     searchCity: null,
+    quizAnswers: null,
   },
   reducers: {
     preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
