@@ -4,7 +4,7 @@ import * as Location from 'expo-location';
 const POSITION_TIMEOUT_MS = 10_000;
 const MAX_POSITION_AGE_MS = 5 * 60_000;
 
-/** Resolves to null on a timeout, because a position request can hang indoors. */
+/** Rejects without a fix. The timeout exists because a position request can hang indoors. */
 async function readDeviceLocation(isPrecise) {
   const lastLocation = isPrecise
     ? null
@@ -12,8 +12,11 @@ async function readDeviceLocation(isPrecise) {
   if (lastLocation) return lastLocation;
 
   let timeoutId;
-  const timeout = new Promise((resolve) => {
-    timeoutId = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+  const timeout = new Promise((_resolve, reject) => {
+    timeoutId = setTimeout(
+      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
   });
   const request = Location.getCurrentPositionAsync({
     accuracy: isPrecise ? Location.Accuracy.High : Location.Accuracy.Balanced,
@@ -31,11 +34,13 @@ async function readPosition({ isPrecise = false } = {}) {
   if (!granted) return { status: canAskAgain ? 'undetermined' : 'denied' };
   if (!(await Location.hasServicesEnabledAsync())) return { status: 'disabled' };
 
-  // The request rejects when the device has no fix, which the user sees as "unavailable".
-  const deviceLocation = await readDeviceLocation(isPrecise).catch(() => null);
-  if (!deviceLocation) return { status: 'unavailable' };
-  const { latitude, longitude } = deviceLocation.coords;
-  return { status: 'available', position: { lat: latitude, lng: longitude } };
+  try {
+    const { coords } = await readDeviceLocation(isPrecise);
+    return { status: 'available', position: { lat: coords.latitude, lng: coords.longitude } };
+  } catch {
+    // The screen reports this status and offers city search.
+    return { status: 'unavailable' };
+  }
 }
 
 export const location = {

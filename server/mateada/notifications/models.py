@@ -25,7 +25,7 @@ class Notification(Base):
     id: Mapped[PrimaryKey]
     type: Mapped[NotificationType]
     actor_id: Mapped[UserReference] = mapped_column(index=True)
-    # NULL for a Ronda check-in: one row serves every member, whatever the Ronda's size.
+    # NULL for a Ronda check-in: one row serves every member, for a Ronda of any size.
     recipient_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     post_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("posts.id", ondelete="CASCADE"), index=True

@@ -108,7 +108,7 @@ def requests(request_strategies, route):
 
 @asynccontextmanager
 async def roll_back_writes(app):
-    """Gives every example the same rows, whatever an earlier one deleted."""
+    """Gives every example the same rows, even after an earlier one deleted some."""
     async with app.state.session_factory() as outer_session:
         session_factory = async_sessionmaker(
             await outer_session.connection(),

@@ -51,7 +51,7 @@ export function CommentComposer({ postId, inputRef, onPosted }) {
     isSendingRef.current = false;
     if (!comment) return;
     form.setValue('idempotencyKey', randomUUID());
-    // Keeps whatever was typed during the request.
+    // Keeps the text that was typed during the request.
     setText(form.getValues('text').replace(text, ''));
     onPosted(comment.id);
   }
