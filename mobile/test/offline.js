@@ -27,7 +27,6 @@ export class TestDevice {
 
   async signIn(accountId = 'user-lucia') {
     const token = `token-of-${accountId}`;
-    this.services.tokenStorage.readToken.mockResolvedValue(token);
     await this.dispatch(startSession({ token, user: buildAccount({ id: accountId }) }));
   }
 
@@ -36,6 +35,10 @@ export class TestDevice {
     await advanceTime();
     this.store = await restoreStore(this.services);
     // Unmounts last, because a terminated app runs no effect cleanup before the next start.
+    this.unmountApp();
+  }
+
+  unmountApp() {
     if (this.isRendered) screen.unmount();
     this.isRendered = false;
   }

@@ -20,8 +20,7 @@ export const authSlice = createSlice({
       state.hasLeftWelcome = true;
     },
     tokenRestored(state, { payload: token }) {
-      // The iOS keychain survives a reinstall, while the account in AsyncStorage does not.
-      state.token = state.account ? token : null;
+      state.token = token;
     },
     signedIn(state, { payload: { token, user } }) {
       if (state.account && state.account.id !== user.id) state.generation += 1;

@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 
-import { tokenRestored } from './authSlice';
-import { loadQueue } from './offlineQueue/queueThunks';
 import { ResponseCache } from './responseCache/ResponseCache';
+import { restoreSession } from './sessionThunks';
 import { createAppStore, rootReducer } from './store';
 
 const persistConfig = {
@@ -25,11 +24,6 @@ export async function restoreStore(services) {
   const reducer = persistReducer(persistConfig, rootReducer);
   const store = createAppStore(services, { reducer, responseCache });
   await new Promise((resolve) => persistStore(store, null, resolve));
-  await Promise.all([store.dispatch(loadQueue()), responseCache.loadEntries()]);
-  try {
-    store.dispatch(tokenRestored(await services.tokenStorage.readToken()));
-  } catch (error) {
-    console.error('Reading the session token failed; the user must sign in again', error);
-  }
+  await Promise.all([store.dispatch(restoreSession()), responseCache.loadEntries()]);
   return store;
 }

@@ -22,7 +22,7 @@ it.each(['01234567', ' 0123 4567 '])('signs in with the code "%s"', async (code)
 
   await pressButton('Save and sign in');
 
-  expect(services.tokenStorage.writeToken).toHaveBeenCalledWith('new-token');
+  expect(services.tokenStorage.writeToken).toHaveBeenCalledWith('user-lucia', 'new-token');
 });
 
 it('rejects an incomplete code without a request', async () => {

@@ -18,7 +18,7 @@ it('stores the token in the keychain', async () => {
 
   const { services } = await submitCredentials();
 
-  expect(services.tokenStorage.writeToken).toHaveBeenCalledWith('new-token');
+  expect(services.tokenStorage.writeToken).toHaveBeenCalledWith('user-lucia', 'new-token');
 });
 
 it('shows a wrong password inline', async () => {
