@@ -54,7 +54,7 @@ class Variant(CatalogEntry):
     # Orders a brand's variants, and selects the pattern of the pack illustration.
     sort_index: Mapped[int]
 
-    # The rating summary. Only `refresh_variant_ratings` writes it.
+    # The rating summary. Only the `rating_summary` module writes it.
     review_count: Mapped[int] = mapped_column(server_default="0")
     overall_sum: Mapped[int] = mapped_column(server_default="0")
     smoothness_sum: Mapped[int] = mapped_column(server_default="0")

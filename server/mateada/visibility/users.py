@@ -25,7 +25,9 @@ def is_user_active(user_id: UserId) -> ColumnElement[bool]:
 
 
 def is_user_deleted(user_id: UserId) -> ColumnElement[bool]:
-    return exists().where(user.id == user_id, user.deleted_at.is_not(None)).correlate_except(user)
+    """The redundant `is_active` test selects the small index of inactive users."""
+    is_deleted = and_(~user.is_active, user.deleted_at.is_not(None))
+    return exists().where(user.id == user_id, is_deleted).correlate_except(user)
 
 
 def is_moderator(user_id: UserId) -> ColumnElement[bool]:
