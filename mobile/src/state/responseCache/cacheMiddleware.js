@@ -1,18 +1,7 @@
 import { isFulfilled } from '@reduxjs/toolkit';
 
-import { containsPosts, findCachedData, identifyEntry, trimData } from './cachePolicy';
+import { findCachedData, identifyEntry, listEvictedEndpoints, trimData } from './cachePolicy';
 import { baseApi } from '../../api/baseApi';
-
-// After these mutations, a cached list could show a post that the user has removed from view.
-const POST_REMOVAL_ENDPOINTS = [
-  'applyDecision',
-  'blockUser',
-  'deletePost',
-  'deleteRonda',
-  'leaveRonda',
-  'mergeListings',
-  'removeRondaPost',
-];
 
 /**
  * Copies responses into `responseCache`, and gives a query that starts without data its cached
@@ -46,8 +35,9 @@ export function createResponseCacheMiddleware(responseCache) {
       const result = next(action);
       const { api, auth } = getState();
 
-      if (isFulfilled(action) && POST_REMOVAL_ENDPOINTS.includes(action.meta.arg?.endpointName)) {
-        responseCache.deleteEntries(containsPosts);
+      if (isFulfilled(action)) {
+        const evictedEndpoints = listEvictedEndpoints(action.meta.arg?.endpointName);
+        responseCache.deleteEntries((entry) => evictedEndpoints.includes(entry.endpointName));
       }
       for (const [queryKey, query] of Object.entries(api.queries)) {
         const hasChanged = query !== previousState.api.queries[queryKey];

@@ -153,6 +153,20 @@ it.each(['blockUser', 'deletePost', 'deleteRonda', 'leaveRonda', 'removeRondaPos
   },
 );
 
+it.each(['blockUser', 'deleteStory', 'removeRondaStory'])(
+  'drops cached stories after %s',
+  async (endpointName) => {
+    mockList('/stories', [buildStory()]);
+    await runQuery('listStories', { rondaId: 'ronda-1' });
+    await device.restartApp();
+    mockApi.onAny().reply(204);
+
+    await device.dispatch(baseApi.endpoints[endpointName].initiate({}));
+
+    expect(await listCacheKeys()).toEqual([]);
+  },
+);
+
 it('is empty after sign-out', async () => {
   await runQuery('listFeed');
 

@@ -36,8 +36,23 @@ const POST_LIST_ENDPOINTS = [
   'listVariantReviews',
 ];
 
-export function containsPosts({ endpointName }) {
-  return endpointName === 'findUserReview' || POST_LIST_ENDPOINTS.includes(endpointName);
+const POST_REMOVAL_ENDPOINTS = [
+  'applyDecision',
+  'blockUser',
+  'deletePost',
+  'deleteRonda',
+  'leaveRonda',
+  'mergeListings',
+  'removeRondaPost',
+];
+const STORY_REMOVAL_ENDPOINTS = ['deleteStory', 'removeRondaStory'];
+
+/** Returns the endpoints whose cached data could show what the mutation removed from view. */
+export function listEvictedEndpoints(mutationName) {
+  if (POST_REMOVAL_ENDPOINTS.includes(mutationName)) {
+    return [...POST_LIST_ENDPOINTS, 'findUserReview', 'listStories'];
+  }
+  return STORY_REMOVAL_ENDPOINTS.includes(mutationName) ? ['listStories'] : [];
 }
 
 /** Returns the fields that identify a query's cache entry, or null if the query is not cached. */
