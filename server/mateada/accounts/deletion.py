@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from mateada.action_log.models import ModerationAction
 from mateada.auth.models import AuthSession
 from mateada.auth.password_change import confirm_password
 from mateada.auth.sessions import revoke_sessions
@@ -32,6 +33,20 @@ DELETABLE_TARGET_COLUMNS = {
 }
 
 
+async def release_rondas(db_session: AsyncSession, *, user_id: UUID) -> None:
+    """A Ronda's log entries pass to its new owner, because the "hidden" queue reads them."""
+    await leave_all_rondas(db_session, user_id=user_id)
+    await db_session.execute(
+        update(ModerationAction)
+        .where(
+            ModerationAction.affected_user_id == user_id,
+            ModerationAction.target_type == TargetType.RONDA,
+            ModerationAction.target_id == Ronda.id,
+        )
+        .values(affected_user_id=Ronda.owner_id)
+    )
+
+
 async def delete_account(
     db_session: AsyncSession,
     rate_limiter: RateLimiter,
@@ -41,7 +56,7 @@ async def delete_account(
     now: datetime,
 ) -> None:
     await confirm_password(db_session, rate_limiter, user_id=user_id, password=password)
-    await leave_all_rondas(db_session, user_id=user_id)
+    await release_rondas(db_session, user_id=user_id)
     await db_session.execute(
         update(User).where(User.id == user_id).values(deleted_at=now, email=None)
     )
@@ -55,7 +70,7 @@ async def purge_deleted_accounts(
     """Files go before the commit: after a failure, the remaining rows make the job try again."""
     for user_id in await db_session.scalars(select(User.id).where(User.deleted_at.is_not(None))):
         # A request that overlapped the deletion can have joined or created a Ronda since.
-        await leave_all_rondas(db_session, user_id=user_id)
+        await release_rondas(db_session, user_id=user_id)
         # Foreign keys delete the account's other rows, or remove their author.
         await db_session.execute(delete(User).where(User.id == user_id))
         await delete_user_files(settings, user_id=user_id)

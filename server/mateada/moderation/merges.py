@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from mateada.action_log.models import ActionType
-from mateada.catalog.models import Brand, Variant
+from mateada.catalog.models import Brand, CatalogStatus, Variant
 from mateada.catalog.rating_summary import refresh_variant_ratings
 from mateada.catalog.submissions import select_next_sort_index
 from mateada.core.errors import ConflictError, InvalidInputError
@@ -36,6 +36,15 @@ async def get_listing(
     return await get_target(context, target_type, target_id)
 
 
+async def is_listing_hidden(db_session: AsyncSession, listing: TargetResponse) -> bool:
+    """A variant is also hidden with its brand."""
+    if listing.hidden or listing.brand is None:
+        return listing.hidden
+    return (
+        await db_session.scalars(select(Brand.hidden).where(Brand.id == listing.brand.id))
+    ).one()
+
+
 async def get_merge_pair(
     context: ModerationContext, body: MergeRequest
 ) -> tuple[TargetResponse, TargetResponse]:
@@ -43,7 +52,7 @@ async def get_merge_pair(
     survivor = await get_listing(context, body.target_type, body.survivor_id)
     if duplicate.id == survivor.id:
         raise ConflictError("already_merged", f"targetId and survivorId resolve to {survivor.id}")
-    if survivor.hidden:
+    if await is_listing_hidden(context.db_session, survivor):
         raise ConflictError("merge_survivor_hidden", f"survivorId={survivor.id} is hidden")
     return duplicate, survivor
 
@@ -98,18 +107,27 @@ async def merge_stores(db_session: AsyncSession, duplicate_id: UUID, survivor_id
     survivor.hours = survivor.hours or duplicate.hours
     if survivor.website is None:
         survivor.website, survivor.website_key = duplicate.website, duplicate.website_key
+    has_exact_pin = duplicate.city_id == survivor.city_id and not duplicate.is_approximate
+    if survivor.is_approximate and has_exact_pin:
+        survivor.lat, survivor.lng, survivor.is_approximate = duplicate.lat, duplicate.lng, False
     await replace_listing(db_session, TargetType.STORE, duplicate, survivor)
     await activate_confirmed_store(db_session, survivor_id)
 
 
 async def merge_variants(db_session: AsyncSession, duplicate_id: UUID, survivor_id: UUID) -> None:
     duplicate, survivor = await lock_pair(db_session, Variant, duplicate_id, survivor_id)
+    duplicate_brand = await db_session.get_one(Brand, duplicate.brand_id)
+    if duplicate.status == duplicate_brand.status == CatalogStatus.ACTIVE:
+        # Under a pending brand, the duplicate's reviews would leave the catalog.
+        survivor_brand = await db_session.get_one(Brand, survivor.brand_id)
+        survivor_brand.status = CatalogStatus.ACTIVE
     await replace_listing(db_session, TargetType.VARIANT, duplicate, survivor)
     await refresh_variant_ratings(db_session, [survivor_id])
 
 
 async def merge_brands(db_session: AsyncSession, duplicate_id: UUID, survivor_id: UUID) -> None:
     duplicate, survivor = await lock_pair(db_session, Brand, duplicate_id, survivor_id)
+    survivor.description = survivor.description or duplicate.description
     for variant_ids in (await match_variants(db_session, duplicate_id, survivor_id)).items():
         await merge_variants(db_session, *variant_ids)
     await db_session.execute(

@@ -102,7 +102,7 @@ def select_personal_content(
     model = HIDEABLE_MODELS[target_type]
     return select_columns(target_type, **columns).where(
         ~is_user_deleted(columns["author_id"]),
-        or_(model.hidden, has_open_report(model.id), VIEWABLE_CONDITIONS[target_type]),
+        or_(model.hidden, has_open_report(model.id, target_type), VIEWABLE_CONDITIONS[target_type]),
     )
 
 

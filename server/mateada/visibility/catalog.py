@@ -19,5 +19,6 @@ def is_entry_listed(entry: type[CatalogEntry], viewer_id: UserId) -> ColumnEleme
 
 
 def can_edit_entry(entry: type[CatalogEntry], viewer_id: UserId) -> ColumnElement[bool]:
+    """Posts keep showing the name of a hidden entry, so its author cannot change it."""
     is_own_pending = and_(entry.status == CatalogStatus.PENDING, entry.created_by == viewer_id)
-    return or_(is_moderator(viewer_id), is_own_pending).is_(True)
+    return or_(is_moderator(viewer_id), is_own_pending & ~entry.hidden).is_(True)

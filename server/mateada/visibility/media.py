@@ -4,9 +4,10 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_
 
 from mateada.media.models import Media
 from mateada.posts.models import Post
+from mateada.reports.models import TargetType
 from mateada.stories.models import Story
 from mateada.users.models import User
-from mateada.visibility.moderation import has_open_report
+from mateada.visibility.moderation import POST_TARGET_TYPES, has_open_report
 from mateada.visibility.posts import is_post_visible
 from mateada.visibility.stories import is_story_visible
 from mateada.visibility.users import UserId, is_moderator, is_user_deleted, is_user_visible
@@ -26,9 +27,11 @@ def is_media_visible(
     """A file has the audience of whatever uses it. Until then, only its owner sees it."""
     # Neither a block nor a suspension keeps a moderator from reviewing a file.
     is_under_review = or_(
-        IS_AVATAR.where(~User.is_active | has_open_report(User.id)),
-        IS_IN_POST.where(Post.hidden | has_open_report(Post.id)),
-        IS_IN_STORY.where(Story.expires_at > now, Story.hidden | has_open_report(Story.id)),
+        IS_AVATAR.where(~User.is_active | has_open_report(User.id, TargetType.USER)),
+        IS_IN_POST.where(Post.hidden | has_open_report(Post.id, *POST_TARGET_TYPES)),
+        IS_IN_STORY.where(
+            Story.expires_at > now, Story.hidden | has_open_report(Story.id, TargetType.STORY)
+        ),
     )
     return or_(
         IS_AVATAR.where(is_user_visible(User.id, viewer_id)),

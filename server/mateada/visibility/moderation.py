@@ -3,8 +3,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, exists, or_
 from sqlalchemy.orm import aliased
 
-from mateada.reports.models import Report, ReportStatus
+from mateada.reports.models import Report, ReportStatus, TargetType
 from mateada.visibility.users import UserId, is_moderator
+
+POST_TARGET_TYPES = (TargetType.REVIEW, TargetType.CHECKIN)
 
 report = aliased(Report)
 
@@ -18,9 +20,16 @@ def passes_moderation(
     return or_(~hidden, author_id.is_not(None) & (author_id == viewer_id), is_moderator(viewer_id))
 
 
-def has_open_report(target_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+def has_open_report(
+    target_id: SQLColumnExpression[UUID], *target_types: TargetType
+) -> ColumnElement[bool]:
+    """The app chooses a check-in's ID, so `target_id` alone can match other content."""
     return (
         exists()
-        .where(report.target_id == target_id, report.status == ReportStatus.OPEN)
+        .where(
+            report.target_id == target_id,
+            or_(*(report.target_type == target_type for target_type in target_types)),
+            report.status == ReportStatus.OPEN,
+        )
         .correlate_except(report)
     )

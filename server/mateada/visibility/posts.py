@@ -4,7 +4,7 @@ from sqlalchemy.orm import aliased
 from mateada.comments.models import Comment
 from mateada.posts.models import IS_REVIEW, Audience, Post
 from mateada.rondas.models import PostShare
-from mateada.visibility.moderation import has_open_report, passes_moderation
+from mateada.visibility.moderation import POST_TARGET_TYPES, has_open_report, passes_moderation
 from mateada.visibility.rondas import can_read_ronda_content
 from mateada.visibility.users import UserId, is_following, is_moderator, is_user_visible
 
@@ -34,7 +34,10 @@ def is_post_visible(viewer_id: UserId, author_id: UserId = Post.author_id) -> Co
         or_(
             Post.author_id == viewer_id,
             and_(~Post.hidden, is_in_audience),
-            and_(is_moderator(viewer_id), or_(Post.hidden, has_open_report(Post.id))),
+            and_(
+                is_moderator(viewer_id),
+                or_(Post.hidden, has_open_report(Post.id, *POST_TARGET_TYPES)),
+            ),
         ),
     )
 

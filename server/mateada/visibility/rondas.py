@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_
 from sqlalchemy.orm import aliased
 
+from mateada.reports.models import TargetType
 from mateada.rondas.models import Ronda, RondaMember, RondaVisibility
 from mateada.visibility.moderation import has_open_report
 from mateada.visibility.users import UserId, is_moderator
@@ -28,7 +29,9 @@ def is_ronda_visible(viewer_id: UserId) -> ColumnElement[bool]:
         IS_RONDA_LISTED,
         Ronda.owner_id == viewer_id,
         and_(~Ronda.hidden, is_ronda_member(viewer_id)),
-        and_(is_moderator(viewer_id), or_(Ronda.hidden, has_open_report(Ronda.id))),
+        and_(
+            is_moderator(viewer_id), or_(Ronda.hidden, has_open_report(Ronda.id, TargetType.RONDA))
+        ),
     )
 
 

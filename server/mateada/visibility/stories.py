@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, and_, bindparam, exists, or_
 from sqlalchemy.orm import aliased
 
+from mateada.reports.models import TargetType
 from mateada.stories.models import Story, StoryAudience, StoryView
 from mateada.visibility.moderation import has_open_report
 from mateada.visibility.rondas import can_read_ronda_content
@@ -28,7 +29,10 @@ def is_story_visible(
         or_(
             Story.author_id == viewer_id,
             and_(~Story.hidden, is_in_audience),
-            and_(is_moderator(viewer_id), or_(Story.hidden, has_open_report(Story.id))),
+            and_(
+                is_moderator(viewer_id),
+                or_(Story.hidden, has_open_report(Story.id, TargetType.STORY)),
+            ),
         ),
     )
 

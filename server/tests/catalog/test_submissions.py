@@ -100,9 +100,10 @@ async def test_author_edits_pending_brand(client, user):
     assert brand["description"] == {"es": "Ahumada."}
 
 
-async def test_author_cannot_edit_approved_brand(client, factory, user):
+@pytest.mark.parametrize("values", [{"status": "active"}, {"hidden": True}])
+async def test_author_cannot_edit_approved_or_hidden_brand(client, factory, user, values):
     brand_id = (await submit_variant(client, user))["brand"]["id"]
-    await factory.update_row(Brand, brand_id, status="active")
+    await factory.update_row(Brand, brand_id, **values)
 
     assert (await put_brand(client, brand_id, user)).status_code == 403
 

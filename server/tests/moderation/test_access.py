@@ -6,7 +6,12 @@ import pytest
 from typer.testing import CliRunner
 
 from mateada.cli import cli
-from tests.moderation.factories import build_target, create_reported_target, create_target
+from tests.moderation.factories import (
+    build_target,
+    create_reported_target,
+    create_target,
+    post_report,
+)
 from tests.test_guest_access import ROUTES
 
 MODERATION_ROUTES = [route for route in ROUTES if " /moderation/" in route]
@@ -33,6 +38,18 @@ async def test_unreported_restricted_content_returns_404(factory, moderation, us
 
     assert (await moderation.get_target(target)).status_code == 404
     assert (await moderation.post_action("hide", target)).status_code == 404
+
+
+async def test_report_of_checkin_with_same_id_does_not_reveal_story(
+    client, factory, moderation, user, other_user, variant
+):
+    story = await create_target(factory, "story", user)
+    checkin = await factory.create_checkin(other_user, variant, id=story["targetId"])
+
+    response = await post_report(client, other_user, build_target("checkin", checkin["id"]))
+
+    assert response.status_code == 201
+    assert (await moderation.get_target(story)).status_code == 404
 
 
 @pytest.mark.parametrize(("action_type", "expected"), [("dismiss", 404), ("hide", 200)])

@@ -6,7 +6,8 @@ from mateada.accounts.deletion import purge_deleted_accounts
 from mateada.action_log.models import ModerationAction
 from mateada.jobs import run_job
 from tests.accounts.factories import delete_account
-from tests.moderation.factories import create_target
+from tests.moderation.factories import build_target, create_target
+from tests.rondas.factories import create_ronda
 from tests.stores.factories import MONDAY_HOURS, STORE_BODY, create_store
 
 
@@ -87,3 +88,15 @@ async def test_purge_removes_both_accounts_from_log(client, factory, moderation,
             select(ModerationAction.target_name, ModerationAction.moderator_id)
         )
     assert rows.all() == [("Casa Verde", None)]
+
+
+async def test_hidden_ronda_stays_in_queue_after_purge_of_former_owner(
+    client, factory, moderation, user, other_user
+):
+    ronda = await create_ronda(factory, user, members=[other_user], visibility="public")
+    await moderation.apply_action("hide", build_target("ronda", ronda["id"]))
+    await delete_account(client, user)
+
+    await run_job(purge_deleted_accounts, factory.session_factory, factory.settings, factory.clock)
+
+    assert await moderation.list_queue_ids("hidden") == [ronda["id"]]

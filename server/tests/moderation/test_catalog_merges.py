@@ -138,6 +138,15 @@ async def test_brand_merge_appends_other_variants(client, factory, moderation, v
     ]
 
 
+async def test_brand_merge_fills_in_missing_description(client, factory, moderation, variant):
+    survivor = await factory.create_brand(description={})
+
+    await moderation.apply_merge("brand", variant.brand_id, survivor.id)
+
+    brand = (await client.get(f"/brands/{survivor.id}")).json()
+    assert brand["description"] == {"en": "Finely milled."}
+
+
 async def test_reloading_catalog_keeps_merge(client, session_factory, moderation):
     async with session_factory.begin() as db_session:
         await load_catalog(db_session)

@@ -5,7 +5,8 @@ import pytest
 
 from mateada.core.database import Base
 from mateada.moderation.merge_references import MERGE_REFERENCES
-from tests.moderation.factories import build_target, post_report
+from tests.factories import get_item_values
+from tests.moderation.factories import build_target, post_report, submit_variant
 
 
 @pytest.mark.parametrize("target_type", ["store", "brand", "variant"])
@@ -50,6 +51,26 @@ async def test_merge_into_hidden_entry_returns_409(factory, moderation, variant)
     response = await moderation.post_merge("variant", variant.id, hidden_variant.id)
 
     assert (response.status_code, response.json()["code"]) == (409, "merge_survivor_hidden")
+
+
+async def test_merge_into_variant_of_hidden_brand_returns_409(factory, moderation, variant):
+    survivor = await factory.create_variant(await factory.create_brand(hidden=True))
+
+    response = await moderation.post_merge("variant", variant.id, survivor.id)
+
+    assert response.status_code == 409
+
+
+@pytest.mark.parametrize(("status", "expected"), [("active", ["Monte Claro"]), ("pending", [])])
+async def test_pending_brand_is_listed_after_receiving_listed_variant(
+    client, factory, moderation, user, status, expected
+):
+    duplicate = await factory.create_variant(status=status)
+    survivor = await submit_variant(client, user)
+
+    await moderation.apply_merge("variant", duplicate.id, survivor["id"])
+
+    assert get_item_values(await client.get("/brands?query=barbacua"), "name") == expected
 
 
 async def test_merge_into_other_type_returns_404(moderation, variant):

@@ -93,6 +93,22 @@ async def test_merge_fills_in_what_survivor_lacks(factory, moderation, merge, du
     assert (store["hours"], store["website"]) == (duplicate["hours"], "https://casaverde.example/")
 
 
+@pytest.mark.parametrize(
+    ("survivor_pin", "expected"),
+    [({"lat": None, "lng": None}, (41.4, 2.16)), ({"lat": 41.401, "lng": 2.161}, (41.401, 2.161))],
+)
+async def test_merge_replaces_only_approximate_position(
+    factory, moderation, survivor_pin, expected
+):
+    survivor = await create_store(factory, **survivor_pin)
+    duplicate = await create_store(factory, lat=41.4, lng=2.16)
+
+    await moderation.apply_merge("store", duplicate["id"], survivor["id"])
+
+    store = await get_store(factory, survivor)
+    assert (store["lat"], store["lng"], store["isApproximate"]) == (*expected, False)
+
+
 async def test_merge_moves_reports_and_resolves_those_of_duplication(
     client, moderation, user, merge, duplicate, survivor
 ):
