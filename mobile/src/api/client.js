@@ -29,9 +29,13 @@ export function buildTransportError(code) {
   return { status: null, code, fields: [] };
 }
 
-/** @param {ApiError | undefined} error */
+/**
+ * True when no response arrived, or the response reports a timeout or an outage.
+ * @param {ApiError | undefined} error
+ */
 export function isConnectionError(error) {
-  return ['no_connection', 'timeout'].includes(error?.code);
+  const hasNoResponse = ['no_connection', 'timeout'].includes(error?.code);
+  return hasNoResponse || [408, 502, 503, 504].includes(error?.status);
 }
 
 function convertAxiosError(error) {

@@ -27,7 +27,7 @@ export function useApiForm({
   const [isSaved, setIsSaved] = useState(false);
   // State would update too late for the second tap of a double tap.
   const isLockedRef = useRef(false);
-  useDraft(form, draftKey, draftOverrides);
+  useDraft(form, draftKey, { overrides: draftOverrides, isSaved });
 
   async function sendValues(values) {
     if (isLockedRef.current) return;

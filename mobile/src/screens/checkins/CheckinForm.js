@@ -43,7 +43,8 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants, qu
   const checkinDefaults = useSelector((state) => state.drafts.checkinDefaults);
   // One ID for every attempt, so that a retry after a lost response posts nothing twice.
   const [checkinId] = useState(randomUUID);
-  const { submitPost, upload } = usePostSubmission();
+  const draftKey = queuedPost?.key ?? 'checkin';
+  const { submitPost, upload } = usePostSubmission(draftKey);
   const resolveAudience = useAudienceResolver();
   const requestedValues = {
     ...(initialVariant && { variant: initialVariant }),
@@ -81,7 +82,7 @@ export function CheckinForm({ initialVariant, initialRondaId, recentVariants, qu
           ...checkinDefaults,
           ...requestedValues,
         },
-    draftKey: queuedPost?.key ?? 'checkin',
+    draftKey,
     draftOverrides: requestedValues,
     inlineErrorFields: ['note'],
     onSubmit: postCheckin,

@@ -48,8 +48,8 @@ function getFormValues({
 export function ReviewForm({ variant, review, mayBeStale = false, queuedPost }) {
   const { t } = useTranslation();
   const { formatError } = useLocale();
-  const { submitPost, upload } = usePostSubmission();
   const key = getReviewKey(variant.id);
+  const { submitPost, upload } = usePostSubmission(key);
   const isEdit = Boolean(queuedPost ?? review);
 
   function postReview(values) {

@@ -53,7 +53,8 @@ async function recordFailure(post, error, dispatch) {
   if (error instanceof Error) console.error(`Sending the queued post ${post.key} failed`, error);
 
   // The server deletes an upload that stays unattached for a day.
-  if (error.code === 'media_not_found' && post.mediaId && post.photoPath) {
+  const hasLocalPhoto = Boolean(post.photoPath ?? post.photo?.uri);
+  if (error.code === 'media_not_found' && post.mediaId && hasLocalPhoto) {
     await dispatch(updateQueuedPost(post, { mediaId: null }));
     return 'skipped';
   }

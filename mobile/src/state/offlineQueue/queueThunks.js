@@ -17,6 +17,7 @@ const VERSION = 1;
 
 const getKeyPrefix = (accountId) => `offlineQueue:v${VERSION}:${accountId}:`;
 const getPhotoDirectory = (accountId) => `queued-photos/${accountId}`;
+const isCurrentAccount = (state, accountId) => state.auth.account?.id === accountId;
 
 /** The record on disk stays as it was. Sending it again after a restart is idempotent. */
 function logStorageFailure(error) {
@@ -31,11 +32,10 @@ function throwStorageError(error) {
 /** Reads the current account's queue from disk. */
 export function loadQueue() {
   return async (dispatch, getState, { documentFiles }) => {
-    const accountId = getState().auth.account?.id;
-    if (!accountId) return;
+    const accountId = getState().auth.account.id;
     try {
       const posts = await readRecords(getKeyPrefix(accountId));
-      if (getState().auth.account?.id === accountId) dispatch(queueLoaded(posts));
+      if (isCurrentAccount(getState(), accountId)) dispatch(queueLoaded(posts));
       // A photo outlives its post until now, because an open form may still refer to it.
       if (posts.length === 0) documentFiles.deleteDirectory(getPhotoDirectory(accountId));
     } catch (error) {
@@ -52,7 +52,7 @@ export function deleteQueue(accountId) {
 }
 
 async function copyPhoto({ photo, accountId }, { documentFiles, localFiles }) {
-  if (!photo?.uri) return { photo, photoPath: null };
+  if (!photo?.uri) return { photo };
   await requireLocalFile(localFiles, photo.uri);
   const photoPath = `${getPhotoDirectory(accountId)}/${randomUUID()}.jpg`;
   await documentFiles.copyFile(photo.uri, photoPath).catch(throwStorageError);
@@ -69,6 +69,36 @@ async function writePost(post, responseCache) {
   }
 }
 
+function buildQueuedPost(state, submission) {
+  if (!isCurrentAccount(state, submission.accountId)) throw buildTransportError('session_expired');
+  return {
+    mediaId: null,
+    photoPath: null,
+    ...submission,
+    revision: randomUUID(),
+    sequenceNumber: (selectQueuedPosts(state).at(-1)?.sequenceNumber ?? 0) + 1,
+    serverErrorCount: 0,
+    refusal: null,
+  };
+}
+
+/**
+ * Stores a submission that a form is about to send, on disk only. If the app is terminated before
+ * the response, the next start queues it. Full storage does not prevent posting.
+ */
+export function writeBackup(submission) {
+  return (_dispatch, getState, { responseCache }) =>
+    writePost(buildQueuedPost(getState(), submission), responseCache).catch(logStorageFailure);
+}
+
+/** Keeps the record if a queued post has replaced it, or if the account has changed. */
+export function deleteBackup({ accountId, key }) {
+  return async (_dispatch, getState) => {
+    if (!isCurrentAccount(getState(), accountId) || selectQueuedPost(getState(), key)) return;
+    await deleteRecord(getKeyPrefix(accountId), { key }).catch(logStorageFailure);
+  };
+}
+
 /**
  * Resolves once the post and its photo are on disk. Otherwise rejects with an `ApiError`.
  * @param {import('./queueSlice').PostSubmission & {accountId: string, mediaId?: string}} submission
@@ -76,19 +106,8 @@ async function writePost(post, responseCache) {
 export function enqueuePost(submission) {
   return async (dispatch, getState, services) => {
     const photoFields = await copyPhoto(submission, services);
-    if (getState().auth.account?.id !== submission.accountId) {
-      throw buildTransportError('session_expired');
-    }
-    const replacedPost = selectQueuedPost(getState(), submission.key);
-    const post = {
-      mediaId: null,
-      ...submission,
-      ...photoFields,
-      revision: randomUUID(),
-      sequenceNumber: (selectQueuedPosts(getState()).at(-1)?.sequenceNumber ?? 0) + 1,
-      serverErrorCount: 0,
-      refusal: null,
-    };
+    const post = buildQueuedPost(getState(), { ...submission, ...photoFields });
+    const replacedPost = selectQueuedPost(getState(), post.key);
     // The state changes first, so that a replay of `replacedPost` cannot delete the new record.
     dispatch(queuedPostSaved(post));
     try {
