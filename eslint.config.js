@@ -2,6 +2,11 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const LITERAL_TEXT_SELECTORS = [
+  'JSXText[value=/[a-z]/i]',
+  'JSXAttribute[name.name=/(label|title|message|caption|placeholder|^hint|accessibilityHint)$/i] > Literal[value=/[a-z]/i]',
+];
+
 module.exports = defineConfig([
   globalIgnores(['server/', '**/dist/', '**/.expo/', 'e2e/.output/', '**/*.d.ts']),
   expoConfig,
@@ -28,7 +33,13 @@ module.exports = defineConfig([
   {
     files: ['mobile/src/**', 'mobile/App.js', 'mobile/index.js'],
     ignores: ['**/*.test.js'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/**', '**/test/**'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['**/dev/**', '**/test/**'] }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: LITERAL_TEXT_SELECTORS.join(), message: 'Move visible text to src/i18n.' },
+      ],
+    },
   },
   {
     files: ['**/*.test.js', 'mobile/test/**'],
