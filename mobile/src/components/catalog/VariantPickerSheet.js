@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -15,11 +15,7 @@ import {
 } from '../ui';
 import { NoMatchingYerba } from './NoMatchingYerba';
 import { useAddYerba } from './useAddYerba';
-import { VariantRow } from './VariantRow';
-
-const VariantOption = memo(function VariantOption({ variant, onSelect }) {
-  return <VariantRow variant={variant} onPress={() => onSelect(variant)} />;
-});
+import { VariantOption } from './VariantRow';
 
 export function VariantPickerSheet({ onSelect, preferredBrandId, excludedIds = [] }) {
   const { t } = useTranslation();

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { getFlagEmoji } from '../../i18n/countries';
 import { getFullName } from '../../lib/catalog';
 import { ListRow } from '../ui';
@@ -20,3 +22,8 @@ export function VariantRow({ variant, ...rowProps }) {
     />
   );
 }
+
+/** With a stable `onSelect`, it does not re-render while the user types. */
+export const VariantOption = memo(function VariantOption({ variant, onSelect }) {
+  return <VariantRow variant={variant} onPress={() => onSelect(variant)} />;
+});

@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useSearchCitiesQuery } from '../../api/stores';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getFlagEmoji } from '../../i18n/countries';
 import { useLocale } from '../../i18n/LocaleProvider';
 import { spacing } from '../../theme';
 import {
   AppText,
+  DebouncedSearchField,
   EmptyState,
   ListGroup,
   ListRow,
   QueryView,
   RowsSkeleton,
-  SearchField,
   SectionHeader,
   Sheet,
   Tag,
@@ -48,8 +47,7 @@ function CityRow({ city, onPress }) {
 export function CitySearch({ header, onSelect }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const [query, setQuery] = useState('');
   const citiesQuery = useSearchCitiesQuery({ query });
 
   function renderCities(cities) {
@@ -77,12 +75,12 @@ export function CitySearch({ header, onSelect }) {
 
   return (
     <>
-      <SearchField label={t('cities.search')} value={searchText} onChangeText={setSearchText} />
+      <DebouncedSearchField label={t('cities.search')} onChangeQuery={setQuery} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: spacing.md, paddingBottom: bottomInset + spacing.lg }}
       >
-        {searchText === '' && header}
+        {query === '' && header}
         <QueryView isCompact query={citiesQuery} skeleton={<RowsSkeleton rowCount={3} />}>
           {renderCities}
         </QueryView>

@@ -5,15 +5,14 @@ import { FlatList } from 'react-native';
 
 import { combineQueries } from '../../api/combineQueries';
 import { useSearchStoresQuery } from '../../api/stores';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { SEARCH_RADIUS_KM } from '../../lib/stores';
 import {
+  DebouncedSearchField,
   EmptyState,
   Notice,
   QueryView,
   RowsSkeleton,
-  SearchField,
   Sheet,
   useBottomInset,
   useSheet,
@@ -34,8 +33,7 @@ export function StorePickerSheet({ onSelect }) {
   const { closeSheet } = useSheet();
   const bottomInset = useBottomInset();
   const { origin } = useSearchOrigin();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const [query, setQuery] = useState('');
   const search = { query, limit: STORE_COUNT };
   const nearbyQuery = useSearchStoresQuery(
     origin ? { ...search, origin, radius: SEARCH_RADIUS_KM } : skipToken,
@@ -52,11 +50,7 @@ export function StorePickerSheet({ onSelect }) {
 
   return (
     <Sheet isTall title={t('storePicker.title')}>
-      <SearchField
-        label={t('storePicker.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <DebouncedSearchField label={t('storePicker.search')} onChangeQuery={setQuery} />
       <QueryView query={storesQuery} skeleton={<RowsSkeleton />}>
         {(pages) => (
           <FlatList

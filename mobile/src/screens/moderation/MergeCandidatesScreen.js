@@ -5,21 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { RequireModerator } from './RequireModerator';
 import { TargetCard, TargetsSkeleton } from './TargetCard';
 import { useListMergeCandidatesInfiniteQuery } from '../../api/moderation';
-import { EmptyState, PagedList, SearchField } from '../../components/ui';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { DebouncedSearchField, EmptyState, PagedList } from '../../components/ui';
 
 function CandidateList({ reference }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const [query, setQuery] = useState('');
   const candidatesQuery = useListMergeCandidatesInfiniteQuery({ ...reference, query });
   return (
     <PagedList
       query={candidatesQuery}
-      header={
-        <SearchField label={t('merges.search')} value={searchText} onChangeText={setSearchText} />
-      }
+      header={<DebouncedSearchField label={t('merges.search')} onChangeQuery={setQuery} />}
       renderItem={(candidate) => (
         <TargetCard
           target={candidate}

@@ -1,10 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListRondaMembersInfiniteQuery } from '../../api/rondaMembers';
-import { EmptyState, PagedList, SearchField, Tag } from '../../components/ui';
+import { DebouncedSearchField, EmptyState, PagedList, Tag } from '../../components/ui';
 import { UserRow } from '../../components/users/UserRow';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLocale } from '../../i18n/LocaleProvider';
 
 /**
@@ -15,8 +14,8 @@ import { useLocale } from '../../i18n/LocaleProvider';
 export function MemberList({ rondaId, getRowProps }) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useLocale();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const searchFieldRef = useRef(null);
+  const [query, setQuery] = useState('');
   const membersQuery = useListRondaMembersInfiniteQuery({ rondaId, query });
 
   function renderMember(member) {
@@ -36,10 +35,10 @@ export function MemberList({ rondaId, getRowProps }) {
       query={membersQuery}
       renderItem={renderMember}
       header={
-        <SearchField
+        <DebouncedSearchField
+          ref={searchFieldRef}
           label={t('rondas.members.search')}
-          value={searchText}
-          onChangeText={setSearchText}
+          onChangeQuery={setQuery}
         />
       }
       emptyState={
@@ -47,7 +46,9 @@ export function MemberList({ rondaId, getRowProps }) {
           isCompact
           artwork="sprigs"
           title={t('rondas.members.noMatch')}
-          actions={[{ label: t('common.seeAll'), onPress: () => setSearchText('') }]}
+          actions={[
+            { label: t('common.seeAll'), onPress: () => searchFieldRef.current.clearText() },
+          ]}
         />
       }
     />

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { PublicRondaList } from './PublicRondaList';
 import { TopicFilter } from './TopicFilter';
 import { useListPublicRondasInfiniteQuery } from '../../api/rondas';
-import { Column, Screen, ScreenHeader, SearchField } from '../../components/ui';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { Column, DebouncedSearchField, Screen, ScreenHeader } from '../../components/ui';
 
 export function RondaSearchScreen() {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
   const [topic, setTopic] = useState(null);
-  const query = useDebouncedValue(searchText.trim());
   const rondasQuery = useListPublicRondasInfiniteQuery({ query, topic });
 
   return (
@@ -22,12 +20,7 @@ export function RondaSearchScreen() {
         emptyTitle={t('rondas.noMatchTitle')}
         header={
           <Column gap="sm">
-            <SearchField
-              autoFocus
-              label={t('rondas.search')}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
+            <DebouncedSearchField autoFocus label={t('rondas.search')} onChangeQuery={setQuery} />
             <TopicFilter value={topic} onChange={setTopic} />
           </Column>
         }

@@ -6,17 +6,16 @@ import { CommunityGuestState } from './CommunityGuestState';
 import { useSearchUsersInfiniteQuery } from '../../api/users';
 import {
   Column,
+  DebouncedSearchField,
   EmptyState,
   PagedList,
   Screen,
   ScreenHeader,
   ScrollContent,
-  SearchField,
 } from '../../components/ui';
 import { SuggestedUsers } from '../../components/users/SuggestedUsers';
 import { UserListingRow } from '../../components/users/UserListingRow';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { spacing } from '../../theme';
 
 function SearchResults({ query }) {
@@ -40,17 +39,11 @@ function SearchResults({ query }) {
 
 function UserSearch() {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const [query, setQuery] = useState('');
   return (
     <>
       <Column style={styles.searchField}>
-        <SearchField
-          autoFocus
-          label={t('userSearch.label')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <DebouncedSearchField autoFocus label={t('userSearch.label')} onChangeQuery={setQuery} />
       </Column>
       {query === '' ? (
         <ScrollContent>

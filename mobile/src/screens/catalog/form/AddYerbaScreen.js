@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -50,6 +50,7 @@ function AddYerbaForm({ brands, searchText }) {
   const form = useApiForm({
     defaultValues: buildDefaultValues(brands, searchText),
     inlineErrorFields: ['name'],
+    draftKey: `yerba:${searchText}`,
     async onSubmit({ brandName, country, description, ...variant }) {
       const newBrand = { name: brandName, country, description, language };
       const brand = findByName(brands, brandName)?.id ?? newBrand;
@@ -64,6 +65,12 @@ function AddYerbaForm({ brands, searchText }) {
   const listedBrand = findByName(brands, brandName);
   const similarBrands = listedBrand ? [] : listSimilarEntries(brands, brandName);
   const listedVariants = listedBrand?.variants ?? similarBrands.flatMap((brand) => brand.variants);
+
+  const { setValue } = form;
+  const selectBrand = useCallback(
+    (brand) => setValue('brandName', brand.name, { shouldValidate: true }),
+    [setValue],
+  );
 
   return (
     <FormScreen
@@ -84,10 +91,7 @@ function AddYerbaForm({ brands, searchText }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('name')}
       />
-      <BrandSuggestions
-        brands={similarBrands}
-        onSelect={(brand) => form.setValue('brandName', brand.name, { shouldValidate: true })}
-      />
+      <BrandSuggestions brands={similarBrands} onSelect={selectBrand} />
       <VariantFields control={form.control}>
         <VariantSuggestions
           variants={listSimilarEntries(listedVariants, variantName)}

@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PackTile } from '../../../components/catalog/Pack';
-import { VariantRow } from '../../../components/catalog/VariantRow';
+import { VariantOption } from '../../../components/catalog/VariantRow';
 import { AppText, Column, ListGroup, ListRow } from '../../../components/ui';
 import { useLocale } from '../../../i18n/LocaleProvider';
 
@@ -17,22 +18,25 @@ function SuggestionGroup({ title, entries, renderEntry }) {
   );
 }
 
+const BrandSuggestion = memo(function BrandSuggestion({ brand, onSelect }) {
+  const { formatCountry } = useLocale();
+  return (
+    <ListRow
+      leading={<PackTile variant={{ brand }} height={48} />}
+      title={brand.name}
+      subtitle={formatCountry(brand.country)}
+      onPress={() => onSelect(brand)}
+    />
+  );
+});
+
 export function BrandSuggestions({ brands, onSelect }) {
   const { t } = useTranslation();
-  const { formatCountry } = useLocale();
   return (
     <SuggestionGroup
       title={t('catalogForm.similarBrands')}
       entries={brands}
-      renderEntry={(brand) => (
-        <ListRow
-          key={brand.id}
-          leading={<PackTile variant={{ brand }} height={48} />}
-          title={brand.name}
-          subtitle={formatCountry(brand.country)}
-          onPress={() => onSelect(brand)}
-        />
-      )}
+      renderEntry={(brand) => <BrandSuggestion key={brand.id} brand={brand} onSelect={onSelect} />}
     />
   );
 }
@@ -44,7 +48,7 @@ export function VariantSuggestions({ variants, onSelect }) {
       title={t('catalogForm.similarVariants')}
       entries={variants}
       renderEntry={(variant) => (
-        <VariantRow key={variant.id} variant={variant} onPress={() => onSelect(variant)} />
+        <VariantOption key={variant.id} variant={variant} onSelect={onSelect} />
       )}
     />
   );
