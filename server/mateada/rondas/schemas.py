@@ -7,6 +7,7 @@ from pydantic import Field
 
 from mateada.auth.schemas import Email
 from mateada.badges.schemas import BadgeResponse
+from mateada.core.idempotency import IdempotentRequest
 from mateada.core.schemas import Schema, UserText
 from mateada.rondas.models import RondaTopic, RondaVisibility
 from mateada.users.schemas import UserSummary
@@ -24,7 +25,7 @@ class RondaRole(StrEnum):
     MEMBER = auto()
 
 
-class RondaRequest(Schema):
+class RondaRequest(IdempotentRequest):
     name: RondaName
     description: RondaDescription = ""
     topic: RondaTopic = RondaTopic.OTHER

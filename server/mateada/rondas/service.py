@@ -24,14 +24,20 @@ async def create_ronda(
     db_session: AsyncSession, *, owner_id: UUID, body: RondaRequest, now: datetime
 ) -> CreatedRondaResponse:
     await lock_user(db_session, user_id=owner_id)
-    ronda = Ronda(
-        **body.model_dump(), owner_id=owner_id, invite_code=generate_invite_code(), created_at=now
-    )
-    db_session.add(ronda)
-    await db_session.flush()
-    await add_member(db_session, ronda, user_id=owner_id, is_invited=True, now=now)
+    ronda_id = body.derive_resource_id(owner_id)
+    if await db_session.get(Ronda, ronda_id) is None:
+        ronda = Ronda(
+            **body.model_dump(exclude={"idempotency_key"}),
+            id=ronda_id,
+            owner_id=owner_id,
+            invite_code=generate_invite_code(),
+            created_at=now,
+        )
+        db_session.add(ronda)
+        await db_session.flush()
+        await add_member(db_session, ronda, user_id=owner_id, is_invited=True, now=now)
     badges = await award_badge(db_session, BadgeCode.CIRCLE_FOUNDER, user_id=owner_id, now=now)
-    response = await get_ronda(db_session, ronda_id=ronda.id, viewer_id=owner_id)
+    response = await get_ronda(db_session, ronda_id=ronda_id, viewer_id=owner_id)
     return CreatedRondaResponse(**dict(response), earned_badges=badges)
 
 

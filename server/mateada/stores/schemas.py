@@ -6,6 +6,7 @@ from pydantic import AfterValidator, ConfigDict, Field, SkipValidation
 from typing_extensions import TypedDict
 
 from mateada.catalog.schemas import VariantSummary
+from mateada.core.idempotency import IdempotentRequest
 from mateada.core.pagination import Page
 from mateada.core.schemas import Schema, UserText
 from mateada.geocoding.geocoder import City
@@ -67,7 +68,7 @@ class StoreUpdateRequest(StoreIdentity):
     hours: WeeklyHours | None = None
 
 
-class StoreRequest(StoreUpdateRequest):
+class StoreRequest(StoreUpdateRequest, IdempotentRequest):
     variant_ids: Annotated[list[UUID], Field(max_length=200, default_factory=list)]
 
 

@@ -5,12 +5,13 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mateada.action_log.service import log_moderator_edit
 from mateada.auth.sessions import AuthenticatedUser
 from mateada.core.errors import ConflictError, ForbiddenError, RateLimitError
+from mateada.core.redirects import resolve_id
 from mateada.geocoding.geocoder import Geocoder
 from mateada.reports.models import TargetType
 from mateada.stores.detail import (
@@ -20,7 +21,7 @@ from mateada.stores.detail import (
     get_store,
 )
 from mateada.stores.location import resolve_location
-from mateada.stores.lookup import lock_store
+from mateada.stores.lookup import STORE_ID, lock_store
 from mateada.stores.models import Store, StoreConfirmation, StoreStatus
 from mateada.stores.schemas import StoreRequest, StoreResponse, StoreUpdateRequest, WeeklyHours
 from mateada.stores.stock import save_stock_row
@@ -29,6 +30,8 @@ from mateada.users.lookup import lock_user
 
 MAX_STORES_PER_WINDOW = 5
 CREATION_WINDOW = timedelta(hours=24)
+
+EXISTENCE_STATEMENT = select(exists().where(Store.id == resolve_id(STORE_ID)))
 
 
 def serialize_hours(hours: WeeklyHours | None) -> dict[str, Any] | None:
@@ -48,7 +51,7 @@ async def build_store_values(geocoder: Geocoder, body: StoreUpdateRequest) -> di
 
 
 async def enforce_store_limit(db_session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
-    await lock_user(db_session, user_id=user_id)
+    """The caller must have taken `lock_user`."""
     usage_statement = select(func.count(), func.min(Store.created_at)).where(
         Store.created_by == user_id, Store.created_at > now - CREATION_WINDOW
     )
@@ -70,9 +73,14 @@ async def create_store(
     now: datetime,
 ) -> StoreResponse:
     values = await build_store_values(geocoder, body)
+    await lock_user(db_session, user_id=user_id)
+    store_id = body.derive_resource_id(user_id)
+    if await db_session.scalar(EXISTENCE_STATEMENT, {"store_id": store_id}):
+        return await get_store(db_session, store_id=store_id, viewer_id=user_id)
     await enforce_store_limit(db_session, user_id=user_id, now=now)
     store = Store(
         **values,
+        id=store_id,
         status=StoreStatus.PENDING,
         created_by=user_id,
         created_at=now,

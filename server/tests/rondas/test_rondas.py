@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -12,6 +13,24 @@ async def test_creator_is_owner_and_only_member(factory, owner):
 
     assert (ronda["role"], ronda["memberCount"]) == ("owner", 1)
     assert [user["displayName"] for user in ronda["memberPreview"]] == ["Olivia"]
+
+
+async def test_retry_with_same_idempotency_key_returns_first_ronda(factory, owner):
+    key = str(uuid4())
+    ronda = await create_ronda(factory, owner, idempotencyKey=key)
+
+    retried_ronda = await create_ronda(factory, owner, idempotencyKey=key)
+
+    assert (retried_ronda["id"], retried_ronda["memberCount"]) == (ronda["id"], 1)
+
+
+async def test_edited_request_with_same_idempotency_key_keeps_its_values(factory, owner):
+    key = str(uuid4())
+    await create_ronda(factory, owner, idempotencyKey=key)
+
+    ronda = await create_ronda(factory, owner, idempotencyKey=key, name="Oficina")
+
+    assert ronda["name"] == "Oficina"
 
 
 async def test_only_first_ronda_earns_circle_founder(factory, owner):

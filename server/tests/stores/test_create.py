@@ -1,5 +1,6 @@
 import asyncio
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -105,3 +106,29 @@ async def test_checkin_names_its_store(factory, user, variant):
     checkin = await factory.create_checkin(user, variant, storeId=store["id"])
 
     assert checkin["store"] == {"id": store["id"], "name": "Casa Verde"}
+
+
+async def test_concurrent_retries_create_one_store(factory):
+    user, key = await factory.create_user(), str(uuid4())
+
+    stores = await asyncio.gather(
+        *(create_store(factory, user, idempotencyKey=key) for _ in range(3))
+    )
+
+    assert len({store["id"] for store in stores}) == 1
+
+
+async def test_retry_of_fifth_store_is_not_rate_limited(factory):
+    user, key = await factory.create_user(), str(uuid4())
+    for _ in range(4):
+        await create_store(factory, user)
+    store = await create_store(factory, user, idempotencyKey=key)
+
+    assert await create_store(factory, user, idempotencyKey=key) == store
+
+
+async def test_idempotency_key_of_another_user_creates_new_store(factory):
+    key = str(uuid4())
+    store = await create_store(factory, idempotencyKey=key)
+
+    assert (await create_store(factory, idempotencyKey=key))["id"] != store["id"]

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RondaFields } from './RondaFields';
@@ -9,8 +11,15 @@ import { useApiForm } from '../../hooks/useApiForm';
 export function CreateRondaScreen() {
   const { t } = useTranslation();
   const [createRonda, { data: createdRonda }] = useCreateRondaMutation();
+  const [idempotencyKey] = useState(randomUUID);
   const form = useApiForm({
-    defaultValues: { name: '', description: '', topic: 'friends', visibility: 'invite' },
+    defaultValues: {
+      name: '',
+      description: '',
+      topic: 'friends',
+      visibility: 'invite',
+      idempotencyKey,
+    },
     draftKey: 'ronda',
     inlineErrorFields: ['name', 'description'],
     onSubmit: (values) => createRonda(values).unwrap(),

@@ -16,9 +16,27 @@ describe('CreateRondaScreen', () => {
     await pressButton('Create Ronda');
 
     expect(getRequestBodies('post', '/rondas')).toEqual([
-      { name: 'Oficina', description: '', topic: 'local', visibility: 'invite' },
+      {
+        name: 'Oficina',
+        description: '',
+        topic: 'local',
+        visibility: 'invite',
+        idempotencyKey: expect.any(String),
+      },
     ]);
     expect(onNavigate).toHaveBeenCalledWith('RondaDetail', { rondaId: 'ronda-1' });
+  });
+
+  it('retries a timed-out request with the same idempotencyKey', async () => {
+    mockApi.onPost('/rondas').timeout();
+    await renderScreen(CreateRondaScreen);
+    await fillField('Name', 'Oficina');
+    await pressButton('Create Ronda');
+
+    await pressButton('Retry');
+
+    const [firstBody, secondBody] = getRequestBodies('post', '/rondas');
+    expect(secondBody.idempotencyKey).toBe(firstBody.idempotencyKey);
   });
 
   it('requires a name of 3 characters', async () => {
