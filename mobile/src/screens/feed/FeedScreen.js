@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useDeferredPosts } from './useDeferredPosts';
 import { useListFeedInfiniteQuery } from '../../api/feed';
 import { GourdLogo } from '../../components/art/Gourd';
 import { GuestState } from '../../components/auth/GuestState';
@@ -12,8 +13,9 @@ import { NotificationsButton } from '../../components/notifications/Notification
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { QueuedPosts } from '../../components/offline/QueuedPosts';
 import { LivePostList } from '../../components/posts/LivePostList';
+import { NewPostsPill } from '../../components/posts/NewPostsPill';
 import { StoryList } from '../../components/stories/StoryList';
-import { EmptyState, Screen, ScrollContent, TabHeader } from '../../components/ui';
+import { Column, EmptyState, Screen, ScrollContent, TabHeader } from '../../components/ui';
 import { SuggestedUsers } from '../../components/users/SuggestedUsers';
 import { UserSearchButton } from '../../components/users/UserSearchButton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -41,9 +43,12 @@ function EmptyFeed() {
 function Feed() {
   const { t } = useTranslation();
   const feedQuery = useListFeedInfiniteQuery();
-  const refreshFeed = useRefresh(['PostList', 'StoryList']);
+  const refreshFeed = useRefresh(['PostList', 'StoryList', 'UserList']);
+  const { deferredPosts, showDeferredPosts } = useDeferredPosts(
+    feedQuery.currentData?.pages[0]?.items,
+  );
   return (
-    <>
+    <Column flex={1} gap="none">
       <LivePostList
         url="/feed"
         query={feedQuery}
@@ -57,9 +62,11 @@ function Feed() {
         onRefresh={refreshFeed}
         emptyState={<EmptyFeed />}
         bottomClearance={CHECKIN_BUTTON_CLEARANCE}
+        {...(deferredPosts && { data: [] })}
       />
+      {deferredPosts && <NewPostsPill posts={deferredPosts} onPress={showDeferredPosts} />}
       <FloatingCheckinButton />
-    </>
+    </Column>
   );
 }
 

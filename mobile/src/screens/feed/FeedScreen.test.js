@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { buildCheckin } from '../../../test/factories';
+import { buildUserListing, OTHER_USER } from '../../../test/communityFactories';
+import { buildCheckin, buildUserSummary } from '../../../test/factories';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { advanceTime, pressButton, renderScreen } from '../../../test/render';
 import { FeedScreen } from './FeedScreen';
@@ -63,6 +64,42 @@ it('links to Brands when it is empty', async () => {
   await pressButton('Browse brands');
 
   expect(onNavigate).toHaveBeenCalledWith('Brands', undefined);
+});
+
+describe('after following a suggestion of the empty feed', () => {
+  async function followSuggestion(feedPost) {
+    const otherSuggestion = buildUserListing({ id: 'user-ana', displayName: 'Ana' });
+    mockList('/feed', []);
+    mockList('/me/suggested-users', [buildUserListing(), otherSuggestion]);
+    mockApi.onPost('/follows').reply(204);
+    await renderScreen(FeedScreen);
+    mockList('/feed', [buildCheckin({ note: 'Just poured', author: OTHER_USER, ...feedPost })]);
+    mockList('/me/suggested-users', [otherSuggestion]);
+    await pressButton('Follow, Thiago');
+  }
+
+  it('keeps the other suggestions', async () => {
+    await followSuggestion();
+
+    expect(screen.getByRole('button', { name: 'Follow, Ana' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['New posts', () => pressButton('New posts')],
+    ['pull to refresh', pullToRefresh],
+  ])('shows the posts after %s', async (_name, performAction) => {
+    await followSuggestion();
+
+    await performAction();
+
+    expect(screen.getByText('Just poured')).toBeOnTheScreen();
+  });
+
+  it("shows the user's own post at once", async () => {
+    await followSuggestion({ author: buildUserSummary() });
+
+    expect(screen.getByText('Just poured')).toBeOnTheScreen();
+  });
 });
 
 it('invites a guest to create an account', async () => {
