@@ -46,7 +46,7 @@ async def create_ronda(context: DemoContext, ronda: DemoRonda, created_at: datet
     owner_id = ronda.member_ids[0]
     db_session.add(
         Ronda(
-            **ronda.model_dump(include=set(RondaRequest.model_fields)),
+            **ronda.model_dump(include={"name", "description", "topic", "visibility"}),
             id=ronda.id,
             owner_id=owner_id,
             invite_code="".join(Random(ronda.key).choices(CODE_ALPHABET, k=CODE_LENGTH)),
