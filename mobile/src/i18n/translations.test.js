@@ -59,9 +59,10 @@ it('defines every literal key in the source', () => {
 });
 
 it('defines a key for every key template in the source', () => {
-  const hasKey = (pattern) => definedKeys.some((key) => pattern.test(key));
+  const templates = searchSource(/\bt\([^()`]*`([a-z][^`]+)`/g);
+  const hasKey = (template) => definedKeys.some((key) => buildKeyPattern(template).test(key));
 
-  expect(keyPatterns.filter((pattern) => !hasKey(pattern))).toEqual([]);
+  expect(templates.filter((template) => !hasKey(template))).toEqual([]);
 });
 
 it('defines no unused key', () => {
