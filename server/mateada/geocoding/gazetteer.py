@@ -62,6 +62,9 @@ class Gazetteer:
         self.labels = PackedStrings(labels)
         self.sorted_names = PackedStrings(name for name, _ in name_entries)
         self.name_row_indexes = array("I", (row_index for _, row_index in name_entries))
+        self.rows_by_latitude = array(
+            "I", sorted(range(len(self.latitudes)), key=self.latitudes.__getitem__)
+        )
 
     def get_city(self, row_index: int) -> City:
         name, region, country, time_zone = self.labels[row_index].split("\t")
@@ -81,10 +84,15 @@ class Gazetteer:
         return self.name_row_indexes[start : bisect_right(self.sorted_names, last_name, start)]
 
     def find_nearest_row(self, lat: float, lng: float) -> int:
+        """Searches north, then south, until the latitude alone rules out the remaining rows."""
+        rows = self.rows_by_latitude
+        start = bisect_left(rows, lat, key=self.latitudes.__getitem__)
         nearest_index, nearest_km = 0, float("inf")
-        for row_index, city_lat in enumerate(self.latitudes):
-            # The latitude alone rules out most rows, without trigonometry.
-            if abs(city_lat - lat) * MIN_KM_PER_LATITUDE_DEGREE < nearest_km:
+        for row_indexes in (rows[start:], reversed(rows[:start])):
+            for row_index in row_indexes:
+                city_lat = self.latitudes[row_index]
+                if abs(city_lat - lat) * MIN_KM_PER_LATITUDE_DEGREE >= nearest_km:
+                    break
                 distance_km = calculate_distance_km(lat, lng, city_lat, self.longitudes[row_index])
                 if distance_km < nearest_km:
                     nearest_index, nearest_km = row_index, distance_km

@@ -7,7 +7,6 @@ from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mateada.auth.dependencies import CurrentUser
-from mateada.core.database import use_custom_plans
 from mateada.core.dependencies import CurrentTime, DatabaseSession
 from mateada.core.errors import ForbiddenError
 
@@ -31,8 +30,6 @@ async def require_moderator(
 ) -> ModerationContext:
     if not user.is_moderator:
         raise ForbiddenError("moderator_required", f"user_id={user.id} is not a moderator")
-    # Merge candidates are a text search, and a known target type prunes the branches of a union.
-    await use_custom_plans(db_session)
     return ModerationContext(db_session, user.id, now)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, select
 
 from mateada.catalog.models import Brand, Variant
+from mateada.core.database import use_custom_plans
 from mateada.core.pagination import AnySelect, Page
 from mateada.core.search import matches_search
 from mateada.moderation.context import ModerationContext
@@ -50,6 +51,7 @@ async def list_merge_candidates(
 ) -> Page[TargetResponse]:
     """Most similar first, in one page. Without `query`, only similar names match."""
     duplicate = await get_listing(context, target_type, target_id)
+    await use_custom_plans(context.db_session)
     candidates = select_candidates(duplicate, query).limit(MAX_CANDIDATE_COUNT).subquery()
     rows = await context.db_session.execute(
         select_targets(candidates).order_by(candidates.c.score.desc(), candidates.c.target_id),
