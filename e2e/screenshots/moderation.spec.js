@@ -44,6 +44,13 @@ test.describe('as a moderator', () => {
     await captureScreen('yerba-edit-variant');
   });
 
+  test('Hidden content', async ({ app, captureScreen, t }) => {
+    await openQueue(app, t, 'hidden');
+    await app.pressButton(/Mate Prize Center/);
+    await expect(app.getByRole('button', t('moderation.actions.unhide.label'))).toBeVisible();
+    await captureScreen('moderation-hidden');
+  });
+
   test('An empty queue', async ({ app, page, captureScreen, t }) => {
     await page.route('**/moderation/queues/reports*', (route) =>
       route.fulfill({ json: { items: [], nextCursor: null } }),
@@ -65,6 +72,11 @@ test('Moderating a story from its menu', async ({ api, app, captureScreen, t }) 
   await app.pressButton(t('moderation.moderate'));
   await expect(app.getByRole('button', t('media.viewPhoto'))).toBeVisible();
   await captureScreen('moderation-story');
+});
+
+test('Moderation as an ordinary user', async ({ api, app, captureScreen }) => {
+  await app.openPath('/moderation', await api.createUser());
+  await captureScreen('moderation-denied');
 });
 
 test('Adding a yerba', async ({ api, app, captureScreen, t }) => {

@@ -138,6 +138,14 @@ async def test_brand_merge_appends_other_variants(client, factory, moderation, v
     ]
 
 
+async def test_brand_merge_skips_hidden_variant_of_same_name(client, factory, moderation, variant):
+    hidden_variant = await factory.create_variant(name=variant.name, hidden=True)
+
+    await moderation.apply_merge("brand", variant.brand_id, hidden_variant.brand_id)
+
+    assert (await client.get(f"/variants/{variant.id}")).status_code == 200
+
+
 async def test_brand_merge_fills_in_missing_description(client, factory, moderation, variant):
     survivor = await factory.create_brand(description={})
 

@@ -9,6 +9,7 @@ from tests.moderation.factories import (
     create_reported_target,
     create_target,
     post_report,
+    submit_variant,
 )
 
 PATH_TEMPLATES = {
@@ -177,6 +178,16 @@ async def test_approved_brand_is_listed_with_its_variants(client, factory, moder
     response = await client.get("/brands", params={"query": "barbacua"})
 
     assert get_item_values(response, "name") == ["Monte Claro"]
+
+
+async def test_brand_approval_skips_hidden_variant(client, moderation, user):
+    variant = await submit_variant(client, user)
+    target = build_target("variant", variant["id"])
+    await moderation.apply_action("hide", target)
+
+    await moderation.apply_action("approve", build_target("brand", variant["brand"]["id"]))
+
+    assert (await moderation.get_target(target)).json()["status"] == "pending"
 
 
 async def test_hidden_variant_leaves_pending_queue(factory, moderation, user, other_user):

@@ -7,6 +7,10 @@ import { ContentMenuButton } from '../../components/content/ContentMenuButton';
 import { useOpenTarget } from '../../components/moderation/useOpenTarget';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
+function isEditableByAuthor(entry) {
+  return entry?.status === 'pending' && !entry.hidden;
+}
+
 /** @param {{brand: import('../../api/schema').BrandResponse, variant?: import('../../api/schema').VariantResponse}} props */
 export function BrandMenuButton({ brand, variant }) {
   const { t } = useTranslation();
@@ -24,12 +28,12 @@ export function BrandMenuButton({ brand, variant }) {
   const listedVariant = listedBrand?.variants.find(({ id }) => id === variant?.id);
 
   const actions = [
-    listedBrand?.status === 'pending' && {
+    isEditableByAuthor(listedBrand) && {
       label: t('catalogForm.editBrand'),
       icon: 'create-outline',
       onPress: () => navigation.navigate('EditBrand', { brandId: brand.id }),
     },
-    listedVariant?.status === 'pending' && {
+    isEditableByAuthor(listedVariant) && {
       label: t('catalogForm.editVariant'),
       icon: 'create-outline',
       onPress: () => navigation.navigate('EditVariant', { variantId: variant.id }),

@@ -53,6 +53,14 @@ it("offers no edit of another user's pending brand", async () => {
   expect(screen.queryByRole('button', { name: /^Edit/ })).not.toBeOnTheScreen();
 });
 
+it('offers no edit of a hidden brand', async () => {
+  await renderBrand({ ...PENDING_BRAND, hidden: true });
+
+  await pressButton('More options');
+
+  expect(screen.queryByRole('button', { name: 'Edit brand' })).not.toBeOnTheScreen();
+});
+
 it('lets a moderator open the selected variant', async () => {
   const { onNavigate } = await renderBrand(buildBrand(), {
     user: buildAccount({ isModerator: true }),

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { AddYerbaScreen } from './AddYerbaScreen';
 import { buildBrand, buildVariant } from '../../../../test/factories';
 import { getRequestBodies, mockApi, mockList } from '../../../../test/mockApi';
+import { selectPickerValue } from '../../../../test/picker';
 import { fillField, pressButton, renderScreen } from '../../../../test/render';
 
 function renderForm(searchText) {
@@ -24,13 +25,14 @@ it('adds a variant to the brand that the search text names', async () => {
 it('sends the fields of a new brand', async () => {
   await renderForm('monte sereno');
   await fillField('Variant', 'Barbacuá');
+  await selectPickerValue('Country of origin', 'BR');
   await fillField('Description (optional)', 'Smoked.');
 
   await pressButton('Add yerba');
 
   expect(getRequestBodies('post', '/variants')[0].brand).toEqual({
     name: 'Monte Sereno',
-    country: 'AR',
+    country: 'BR',
     description: 'Smoked.',
     language: 'en',
   });

@@ -42,7 +42,8 @@ export function BrandDetailFields({ control }) {
         control={control}
         name="country"
         label={t('catalogForm.country')}
-        options={options}
+        options={[{ value: '', label: t('catalogForm.chooseCountry') }, ...options]}
+        requiredMessage={t('catalogForm.countryRequired')}
       />
       <FormTextField
         multiline

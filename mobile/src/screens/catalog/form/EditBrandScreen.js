@@ -15,6 +15,7 @@ function EditBrandForm({ brand }) {
   const { id, name, country } = brand;
   const form = useApiForm({
     defaultValues: { name, country, description: getBrandDescription(brand, language) },
+    draftKey: `brand:${id}`,
     inlineErrorFields: ['name', 'description'],
     onSubmit: (values) => updateBrand({ id, language, ...values }).unwrap(),
   });

@@ -12,6 +12,7 @@ function EditVariantForm({ variant }) {
   const [updateVariant] = useUpdateVariantMutation();
   const form = useApiForm({
     defaultValues: { name: variant.name, style: variant.style },
+    draftKey: `variant:${variant.id}`,
     inlineErrorFields: ['name'],
     onSubmit: (values) => updateVariant({ id: variant.id, ...values }).unwrap(),
   });

@@ -4,14 +4,19 @@ import { EditBrandScreen } from './EditBrandScreen';
 import { EditVariantScreen } from './EditVariantScreen';
 import { buildBrand, buildVariant } from '../../../../test/factories';
 import { getRequestBodies, mockApi } from '../../../../test/mockApi';
+import { selectPickerValue } from '../../../../test/picker';
 import { fillField, pressButton, pressControl, renderScreen } from '../../../../test/render';
 
 const BRAND_URL = '/brands/brand-canarias';
 const VARIANT_URL = '/variants/variant-tradicional';
 
-async function renameBrand() {
+function renderBrandForm() {
   mockApi.onGet(BRAND_URL).reply(200, buildBrand());
-  await renderScreen(EditBrandScreen, { params: { brandId: 'brand-canarias' } });
+  return renderScreen(EditBrandScreen, { params: { brandId: 'brand-canarias' } });
+}
+
+async function renameBrand() {
+  await renderBrandForm();
   await fillField('Brand', 'Sara');
   await pressButton('Save changes');
 }
@@ -24,6 +29,15 @@ it("saves a brand with the description in the editor's language", async () => {
   expect(getRequestBodies('put', BRAND_URL)).toEqual([
     { name: 'Sara', country: 'UY', description: 'Finely milled.', language: 'en' },
   ]);
+});
+
+it('requires a country', async () => {
+  await renderBrandForm();
+  await selectPickerValue('Country of origin', '');
+
+  await pressButton('Save changes');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose the country that the brand is from.');
 });
 
 it('explains why an edit is refused', async () => {
