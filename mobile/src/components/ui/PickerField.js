@@ -6,17 +6,23 @@ import { Keyboard, Platform, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column } from './Layout';
+import { FieldError } from './TextField';
 import { Touchable } from './Touchable';
 import { createThemedStyles, fontFamilies, radii, spacing, useTheme } from '../../theme';
 
 /**
  * The platform's picker, bound to a form. On iOS it is a tall wheel, so a row expands it.
- * @param {{control: object, name: string, label: string, options: {value: string, label: string}[]}} props
+ * `requiredMessage` is the error for an option whose value is empty.
+ * @param {{control: object, name: string, label: string, options: {value: string, label: string}[], requiredMessage?: string}} props
  */
-export function PickerField({ control, name, label, options }) {
+export function PickerField({ control, name, label, options, requiredMessage }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { field } = useController({ control, name });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { required: requiredMessage },
+  });
   const isWheel = Platform.OS === 'ios';
   const [isExpanded, setIsExpanded] = useState(!isWheel);
 
@@ -31,7 +37,7 @@ export function PickerField({ control, name, label, options }) {
       <AppText aria-hidden variant="label" color="onSurfaceVariant">
         {label}
       </AppText>
-      <View style={styles.box}>
+      <View style={[styles.box, fieldState.invalid && styles.invalidBox]}>
         {isWheel && (
           <Touchable
             aria-label={`${label}, ${selectedLabel}`}
@@ -59,6 +65,7 @@ export function PickerField({ control, name, label, options }) {
           </Picker>
         )}
       </View>
+      <FieldError message={fieldState.error?.message} />
     </Column>
   );
 }
@@ -71,6 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  invalidBox: { borderColor: colors.error },
   row: {
     minHeight: 46,
     flexDirection: 'row',
