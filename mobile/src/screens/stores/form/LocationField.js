@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,16 +17,14 @@ function isInCity(position, city) {
   return calculateDistanceKm(city, position) <= MAX_CITY_RADIUS_KM;
 }
 
-/** Shows the city that the address names, lets the user choose another, and sets the pin. */
-export function LocationField({ control }) {
+const LocationRows = memo(function LocationRows({ control, query }) {
   const { t } = useTranslation();
   const { formatCountry } = useLocale();
   const { openSheet } = useSheet();
-  const [address, type] = useWatch({ control, name: ['address', 'type'] });
+  const type = useWatch({ control, name: 'type' });
   // Choosing a city clears the address's "city not found" error.
   const { field: cityField } = useController({ control, name: 'city', rules: { deps: 'address' } });
   const { field: pinField } = useController({ control, name: 'pin' });
-  const query = useDebouncedValue(address.trim());
   const { data: namedCities = [] } = useSearchCitiesQuery(
     query ? { query, matchPrefix: false } : skipToken,
   );
@@ -93,4 +92,11 @@ export function LocationField({ control }) {
       )}
     </>
   );
+});
+
+/** Shows the city that the address names, lets the user choose another, and sets the pin. */
+export function LocationField({ control }) {
+  const address = useWatch({ control, name: 'address' });
+  const query = useDebouncedValue(address.trim());
+  return <LocationRows control={control} query={query} />;
 }
