@@ -62,6 +62,14 @@ test('First yerba', async ({ app, captureScreen, context, page, t }) => {
   await captureScreen('quiz-results-unrated');
 });
 
+test('First yerba without a position', async ({ app, captureScreen, t }) => {
+  await app.openPath('/quiz');
+  for (const option of ['terere', 'medium', 'flavored']) {
+    await app.pressButton(t(`quiz.options.${option}.label`));
+  }
+  await captureScreen('quiz-results-no-position');
+});
+
 test('Preparation guide', async ({ app, captureScreen, t }) => {
   await app.openPath('/guide');
   for (const preparation of ['mate', 'terere', 'chimarrao']) {

@@ -23,11 +23,12 @@ export function StoryViewerScreen({ route, navigation }) {
   // Refetching on mount updates the author's view counts.
   const { query, groups } = useStoryGroups(rondaId, { refetchOnMountOrArgChange: true });
 
-  // Once started, playback continues after the first story is deleted or expires.
-  const [hasStarted, setHasStarted] = useState(false);
+  // A cached story plays at once, but the pending request can still show that it is gone. After
+  // that request, playback continues even if the first story is deleted or expires.
+  const [isConfirmed, setIsConfirmed] = useState(false);
   const hasStory = groups.some(({ stories }) => stories.some(({ id }) => id === storyId));
-  if (hasStory && !hasStarted) setHasStarted(true);
-  if (hasStarted) return <StoryPlayer groups={groups} initialStoryId={storyId} />;
+  if (hasStory && !query.isFetching && !isConfirmed) setIsConfirmed(true);
+  if (hasStory || isConfirmed) return <StoryPlayer groups={groups} initialStoryId={storyId} />;
 
   // A cached list that is being refetched does not prove that the story is gone.
   const settledQuery =

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { StoryViewerScreen } from './StoryViewerScreen';
 import { mockApi, mockList } from '../../../test/mockApi';
-import { pressButton, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../../test/render';
+import { advanceTime, pressButton, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../../test/render';
 import { buildOwnStory, buildRondaStory, buildStory } from '../../../test/storyFactories';
+import { baseApi } from '../../api/baseApi';
 
 function renderViewer(story, ...otherStories) {
   mockList('/stories', [story, ...otherStories]);
@@ -73,6 +74,22 @@ it('labels a hidden story', async () => {
 
 it('shows that an expired story is unavailable', async () => {
   await renderViewer(buildStory({ expiresAt: '2027-03-10T14:59:00Z' }));
+
+  expect(screen.getByText('This story is gone')).toBeOnTheScreen();
+});
+
+it('shows that a cached story is unavailable once the response omits it', async () => {
+  let sendResponse;
+  mockApi.onGet('/stories').reply(() => new Promise((resolve) => (sendResponse = resolve)));
+  const { store } = await renderScreen(StoryViewerScreen, { params: { storyId: 'story-1' } });
+  const entry = { endpointName: 'listStories', arg: {}, value: [buildStory()] };
+  await act(async () => {
+    store.dispatch(baseApi.util.upsertQueryEntries([entry], { keepRequestState: true }));
+  });
+  await screen.findByText('story-1');
+
+  sendResponse([200, { items: [], nextCursor: null }]);
+  await advanceTime();
 
   expect(screen.getByText('This story is gone')).toBeOnTheScreen();
 });
