@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { StoreList } from './StoreList';
 import { StoreMap } from './StoreMap';
 import { useFinderOrigin } from './useFinderOrigin';
 import { useStoreResults } from './useStoreResults';
+import { useGetVariantQuery } from '../../../api/catalog';
 import { Notice } from '../../../components/ui';
 import { useAuthGuard } from '../../../navigation/AuthGuard';
 
@@ -25,6 +27,7 @@ export function StoreFinder({ initialStore, initialVariantId }) {
     isOnline: initialStore?.type === 'online',
   });
   const { query, stores } = useStoreResults(location.origin, filters);
+  const { currentData: variant } = useGetVariantQuery(filters.stock?.variantId ?? skipToken);
   const updateFilters = (changes) => setFilters((previous) => ({ ...previous, ...changes }));
 
   if (!location.origin && !filters.isOnline) {
@@ -64,7 +67,7 @@ export function StoreFinder({ initialStore, initialVariantId }) {
       />
     ),
     onAddStore: () =>
-      requireAuth(() => navigation.navigate('AddStore', { isOnline: filters.isOnline })),
+      requireAuth(() => navigation.navigate('AddStore', { isOnline: filters.isOnline, variant })),
   };
 
   if (filters.isOnline) return <StoreList {...viewProps} />;

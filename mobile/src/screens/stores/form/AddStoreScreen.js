@@ -1,4 +1,5 @@
-import { useEffect, useRef } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StockField } from './StockField';
@@ -18,20 +19,25 @@ import { useApiForm } from '../../../hooks/useApiForm';
 /** @type {import('../../../api/client').ApiError} */
 const DUPLICATE_ERROR = { status: 409, code: 'possible_duplicate_store', fields: [] };
 
+/** `isOnline` and `variant` are the filters of the search that the store was missing from. */
 export function AddStoreScreen({ navigation, route }) {
+  const { isOnline, variant } = route.params ?? {};
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { openSheet, closeSheet } = useSheet();
   const openMap = useOpenMap();
   const [findDuplicateStores] = useFindDuplicateStoresMutation();
-  const [createStore, { data: createdStore }] = useCreateStoreMutation();
+  const [createStore, { data: createdStore, originalArgs: previousRequest }] =
+    useCreateStoreMutation();
   const dismissedIdsRef = useRef([]);
+  const [initialKey] = useState(randomUUID);
 
   const form = useApiForm({
     defaultValues: {
       ...EMPTY_STORE_VALUES,
-      ...(route.params?.isOnline && { type: 'online' }),
-      variants: [],
+      ...(isOnline && { type: 'online' }),
+      variants: variant ? [variant] : [],
+      idempotencyKey: initialKey,
     },
     draftKey: 'store',
     inlineErrorFields: INLINE_ERROR_FIELDS,
@@ -57,14 +63,20 @@ export function AddStoreScreen({ navigation, route }) {
     );
   }
 
-  async function saveStore(values) {
+  async function checkDuplicates(values) {
     const duplicates = await findDuplicateStores(buildStoreIdentity(values)).unwrap();
     if (duplicates.some(({ id }) => !dismissedIdsRef.current.includes(id))) {
       showDuplicates(duplicates);
       throw DUPLICATE_ERROR;
     }
-    const variantIds = values.variants.map(({ id }) => id);
-    await createStore({ ...buildStoreRequest(values), variantIds }).unwrap();
+  }
+
+  async function saveStore({ variants, idempotencyKey, ...values }) {
+    const variantIds = variants.map(({ id }) => id);
+    const request = { ...buildStoreRequest(values), variantIds, idempotencyKey };
+    // After a lost response, the check would find the store that `previousRequest` created.
+    if (JSON.stringify(request) !== JSON.stringify(previousRequest)) await checkDuplicates(values);
+    await createStore(request).unwrap();
     showToast(t('storeForm.added'));
   }
 

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { AddStoreScreen } from './AddStoreScreen';
-import { buildBrand } from '../../../../test/factories';
+import { buildBrand, buildVariant } from '../../../../test/factories';
 import { getRequestBodies, getRequests, mockApi, mockList } from '../../../../test/mockApi';
 import {
   advanceTime,
@@ -129,6 +129,23 @@ it('saves the selected brands', async () => {
   expect((await saveStore()).variantIds).toEqual(['variant-tradicional']);
 });
 
+it('preselects the searched variant', async () => {
+  await renderScreen(AddStoreScreen, { params: { variant: buildVariant() } });
+
+  expect(screen.getByRole('button', { name: 'Remove Canarias Tradicional' })).toBeOnTheScreen();
+});
+
+it('repeats a timed-out request without a duplicate warning', async () => {
+  mockApi.onPost('/stores').timeout();
+  await renderFilledForm();
+  const firstBody = await saveStore();
+  mockList('/stores/duplicates', [buildStore()]);
+
+  await pressButton('Retry');
+
+  expect(getRequestBodies('post', '/stores')).toEqual([firstBody, firstBody]);
+});
+
 it('saves an online store without a location', async () => {
   await renderScreen(AddStoreScreen, { params: { isOnline: true } });
   await fillField('Name', 'Gourd Post');
@@ -140,6 +157,7 @@ it('saves an online store without a location', async () => {
     website: 'example.com',
     hours: null,
     variantIds: [],
+    idempotencyKey: expect.any(String),
   });
 });
 
