@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { FeedScreen } from './FeedScreen';
 import { buildUserListing, OTHER_USER } from '../../../test/communityFactories';
 import { buildCheckin, buildUserSummary } from '../../../test/factories';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { advanceTime, pressButton, renderScreen } from '../../../test/render';
-import { FeedScreen } from './FeedScreen';
 
 const firstPage = { items: [buildCheckin({ note: 'First page' })], nextCursor: 'next' };
 const secondPage = {

@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { JoinedRondaCard } from './JoinedRondaCard';
+import { useLiveRefetch } from './useLiveRefetch';
 import { useListJoinedRondasQuery } from '../../api/rondas';
 import { GuestState } from '../../components/auth/GuestState';
 import { Card, EmptyState, QueryView, Skeleton } from '../../components/ui';
@@ -26,14 +24,9 @@ function Introduction({ isGuest = false }) {
 }
 
 function JoinedRondaCards() {
-  const isFocused = useIsFocused();
-  const feedRevision = useSelector((state) => state.feedRevision);
   const rondasQuery = useListJoinedRondasQuery();
-  const { refetch } = rondasQuery;
   // A tab stays mounted, so its counts of new check-ins and stories would go stale.
-  useEffect(() => {
-    if (isFocused) refetch();
-  }, [isFocused, feedRevision, refetch]);
+  useLiveRefetch(rondasQuery);
 
   return (
     <QueryView

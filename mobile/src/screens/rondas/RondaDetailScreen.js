@@ -4,6 +4,7 @@ import { RondaFeed } from './RondaFeed';
 import { RondaOverview } from './RondaOverview';
 import { RondaSkeleton } from './RondaSkeleton';
 import { useJoinPublicRonda } from './useJoinPublicRonda';
+import { useLiveRefetch } from './useLiveRefetch';
 import { useRondaActions } from './useRondaActions';
 import { useGetRondaQuery } from '../../api/rondas';
 import { ContentMenuButton } from '../../components/content/ContentMenuButton';
@@ -68,7 +69,9 @@ function NonMemberView({ ronda }) {
 
 export function RondaDetailScreen({ route }) {
   const user = useCurrentUser();
-  const rondaQuery = useGetRondaQuery(route.params.rondaId, { refetchOnMountOrArgChange: true });
+  const rondaQuery = useGetRondaQuery(route.params.rondaId);
+  // Members join and leave while the screen stays mounted, for example below Invite.
+  useLiveRefetch(rondaQuery);
   // The cached role outlives an expired session, a removal and the Ronda itself.
   const cachedRonda = rondaQuery.error?.status === 404 ? undefined : rondaQuery.currentData;
   const ronda = cachedRonda && !user ? { ...cachedRonda, role: null } : cachedRonda;

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { RondaDetailScreen } from './RondaDetailScreen';
 import { buildCheckin } from '../../../test/factories';
 import { getRequests, mockApi, mockList } from '../../../test/mockApi';
 import { advanceTime, pressButton, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../../test/render';
 import { buildRonda } from '../../../test/rondaFactories';
+import { feedChanged } from '../../state/feedRevisionSlice';
 
 async function renderRonda(overrides, options) {
   mockApi.onGet('/rondas/ronda-1').reply(200, buildRonda(overrides));
@@ -28,6 +29,17 @@ it('shows a member the shared check-ins and records the visit', async () => {
 
   expect(screen.getByText('On the rambla.')).toBeOnTheScreen();
   expect(getRequests('post', '/rondas/ronda-1/visits')).toHaveLength(1);
+});
+
+it('updates the member count while it is open', async () => {
+  const { store } = await renderRonda({ memberCount: 1 });
+  mockApi.onGet('/rondas/ronda-1').reply(200, buildRonda({ memberCount: 2 }));
+
+  act(() => {
+    store.dispatch(feedChanged());
+  });
+
+  expect(await screen.findByText('2 members')).toBeOnTheScreen();
 });
 
 it('shows an empty state without check-ins', async () => {
