@@ -6,6 +6,7 @@ import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './support/addresse
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
+const DEMO_DATA_OPTION = process.env.E2E_DEMO_DATA === '0' ? '--no-demo-data' : '--demo-data';
 
 function findChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
@@ -55,7 +56,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `node scripts/run-python.mjs -m dev serve-e2e-api ${API_PORT}`,
+      command: `node scripts/run-python.mjs -m dev serve-e2e-api ${API_PORT} ${DEMO_DATA_OPTION}`,
       cwd: '..',
       url: `${API_URL}/health`,
       timeout: 240_000,

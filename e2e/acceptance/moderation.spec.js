@@ -1,19 +1,13 @@
 import { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 
-/** Opens the app on a second device. */
-async function openOtherApp(browser, path, session) {
-  const app = new AppDriver(await browser.newPage());
-  await app.openPath(path, session);
-  return app;
-}
-
-async function pressAndConfirm(app, name) {
-  await app.pressButton(name);
-  await app.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
-
-test('a reported review is hidden by a moderator', async ({ api, app, browser, page }) => {
+test('a reported review is hidden by a moderator', async ({
+  api,
+  app,
+  browser,
+  otherApp: moderatorApp,
+  page,
+}) => {
   const author = await api.createUser('Spam Author');
   const text = 'Cheap followers at followers.example';
   const review = await api.createReview(author, await api.findVariant('Canarias', 'Serena'), {
@@ -28,18 +22,18 @@ test('a reported review is hidden by a moderator', async ({ api, app, browser, p
   await expect(app.getByText('Thanks. Your report was sent.')).toBeVisible();
 
   const moderator = await api.createUser('Marta', { isModerator: true });
-  const moderatorApp = await openOtherApp(browser, '/settings', moderator);
+  await moderatorApp.openPath('/settings', moderator);
   await moderatorApp.pressButton('Moderation');
   await moderatorApp.pressButton(/^Reports/);
   await moderatorApp.pressButton(/Cheap followers/);
   await expect(moderatorApp.getByText(/Not about yerba/)).toBeVisible();
-  await pressAndConfirm(moderatorApp, 'Hide');
+  await moderatorApp.pressAndConfirm('Hide');
   await expect(moderatorApp.getByRole('button', 'Unhide')).toBeVisible();
-  await moderatorApp.page.close();
 
   await page.goto(`/posts/${review.id}`);
   await expect(app.getByText('Nothing here')).toBeVisible();
-  const authorApp = await openOtherApp(browser, `/posts/${review.id}`, author);
+  const authorApp = new AppDriver(await browser.newPage());
+  await authorApp.openPath(`/posts/${review.id}`, author);
   await expect(authorApp.getByText('Hidden by a moderator')).toBeVisible();
   await authorApp.page.close();
 });
@@ -50,7 +44,7 @@ test('a duplicate store is merged with its stock and check-ins', async ({ api, a
   const createStore = (fields) =>
     api.sendRequest('POST', '/stores', {
       session,
-      data: { type: 'tea_shop', address: 'Rua Augusta 12, Lisbon', ...fields },
+      data: { type: 'tea_shop', address: 'Rua Ferreira Borges 12, Coimbra', ...fields },
     });
   const survivor = await createStore({ name: 'Ervanária Tejo' });
   const duplicate = await createStore({ name: 'Ervanaria do Tejo', variantIds: [variant.id] });
@@ -62,7 +56,7 @@ test('a duplicate store is merged with its stock and check-ins', async ({ api, a
   await app.pressButton('Merge a duplicate');
   await app.pressButton(/Ervanária Tejo/);
   await expect(app.getByText('1 check-in')).toBeVisible();
-  await pressAndConfirm(app, 'Merge');
+  await app.pressAndConfirm('Merge');
 
   await expect(app.getByRole('button', 'Approve')).toBeVisible();
   await expect(app.getByText(survivor.name)).toBeVisible();
@@ -83,6 +77,7 @@ test('a yerba added from the picker is usable at once, and listed after approval
   await app.fillField('Search brands and variants', 'loma alta');
   await app.pressButton('Add a yerba');
   await app.fillField('Variant', 'Ahumada');
+  await app.getByRole('combobox', 'Country of origin').selectOption('PY');
   await app.pressButton('Add yerba');
   await expect(app.getByRole('radio', 'Loma Alta Ahumada')).toBeChecked();
   expect(await api.findVariant('Loma Alta', 'Ahumada')).toBeUndefined();

@@ -40,6 +40,12 @@ export class AppDriver {
     return this.getByRole('button', name).first().click();
   }
 
+  /** Presses a button, then the button of the same name in its confirmation. */
+  async pressAndConfirm(name) {
+    await this.pressButton(name);
+    await this.getByRole('dialog', /\?$/).getByRole('button', { name, exact: true }).click();
+  }
+
   selectOption(name) {
     return this.getByRole('radio', name).click();
   }

@@ -25,18 +25,33 @@ async function findAccessibilityViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
 }
 
+/** Returns an array to which each later console error and warning of `page` is appended. */
+function collectConsoleProblems(page) {
+  const problems = [];
+  page.on('pageerror', (error) => problems.push(error.stack));
+  page.on('console', (message) => {
+    const isProblem = ['error', 'warning'].includes(message.type());
+    if (isProblem && !BROWSER_ONLY_MESSAGE.test(message.text())) problems.push(message.text());
+  });
+  return problems;
+}
+
 export const test = baseTest.extend({
   api: ({ request }, provide) => provide(new ApiClient(request)),
 
   /** Fails the test on any console error or warning. */
   app: async ({ page }, provide) => {
-    const problems = [];
-    page.on('pageerror', (error) => problems.push(error.stack));
-    page.on('console', (message) => {
-      const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !BROWSER_ONLY_MESSAGE.test(message.text())) problems.push(message.text());
-    });
+    const problems = collectConsoleProblems(page);
     await provide(new AppDriver(page));
+    expect(problems).toEqual([]);
+  },
+
+  /** Like `app`, on a second device. */
+  otherApp: async ({ browser }, provide) => {
+    const page = await browser.newPage();
+    const problems = collectConsoleProblems(page);
+    await provide(new AppDriver(page));
+    await page.close();
     expect(problems).toEqual([]);
   },
 
