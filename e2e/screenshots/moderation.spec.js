@@ -88,6 +88,10 @@ test('Adding a yerba', async ({ api, app, captureScreen, t }) => {
   await app.fillField(t('brands.search'), 'rosa montes');
   await app.pressButton(t('catalogForm.addTitle'));
   await captureScreen('yerba-add');
+  await app.fillField(t('catalogForm.variant'), 'Ahumada');
+  await app.pressButton(t('catalogForm.add'));
+  await app.getByText(t('catalogForm.countryRequired')).scrollIntoViewIfNeeded();
+  await captureScreen('yerba-add-missing-country');
   await app.pressButton(/Rosamonte/);
   await app.fillField(t('catalogForm.variant'), 'Especial');
   await captureScreen('yerba-add-similar');

@@ -36,7 +36,7 @@ function buildDefaultValues(brands, searchText) {
     brands,
     searchText.replace(/\S+/g, capitalizeText),
   );
-  return { brandName, name: variantName, style: 'traditional', country: 'AR', description: '' };
+  return { brandName, name: variantName, style: 'traditional', country: '', description: '' };
 }
 
 function AddYerbaForm({ brands, searchText }) {
@@ -66,10 +66,14 @@ function AddYerbaForm({ brands, searchText }) {
   const similarBrands = listedBrand ? [] : listSimilarEntries(brands, brandName);
   const listedVariants = listedBrand?.variants ?? similarBrands.flatMap((brand) => brand.variants);
 
-  const { setValue } = form;
+  const { resetField, setValue } = form;
   const selectBrand = useCallback(
-    (brand) => setValue('brandName', brand.name, { shouldValidate: true }),
-    [setValue],
+    (brand) => {
+      // The country field unmounts, and its error would remain.
+      resetField('country');
+      setValue('brandName', brand.name, { shouldValidate: true });
+    },
+    [resetField, setValue],
   );
 
   return (

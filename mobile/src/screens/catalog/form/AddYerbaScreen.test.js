@@ -57,6 +57,26 @@ it('requires the name of the variant', async () => {
   expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
 });
 
+it('requires the country of a new brand', async () => {
+  await renderForm('monte sereno');
+  await fillField('Variant', 'Barbacuá');
+
+  await pressButton('Add yerba');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose the country that the brand is from.');
+});
+
+it('requires no country after a listed brand is chosen', async () => {
+  await renderForm('kanarias');
+  await fillField('Variant', 'Menta');
+  await pressButton('Add yerba');
+
+  await pressButton(/Canarias/);
+  await pressButton('Add yerba');
+
+  expect(getRequestBodies('post', '/variants')).toMatchObject([{ brand: 'brand-canarias' }]);
+});
+
 it('corrects a misspelled brand from its suggestion', async () => {
   await renderForm('kanarias');
 
