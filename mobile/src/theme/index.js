@@ -1,3 +1,11 @@
 export { addOpacity, artColors, getAccentColor } from './artColors';
 export { createThemedStyles, ThemeProvider, useTheme } from './ThemeProvider';
-export { fontFamilies, MIN_TOUCH_SIZE, radii, shadows, spacing, typography } from './tokens';
+export {
+  fontFamilies,
+  HEADER_HEIGHT,
+  MIN_TOUCH_SIZE,
+  radii,
+  shadows,
+  spacing,
+  typography,
+} from './tokens';

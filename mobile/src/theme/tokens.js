@@ -4,6 +4,8 @@ export const radii = { card: 20, control: 14, full: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const HEADER_HEIGHT = 64;
+
 export const fontFamilies = {
   display: 'Fraunces_600SemiBold',
   regular: 'Figtree_400Regular',

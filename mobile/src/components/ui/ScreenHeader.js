@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 /** The header of a stack screen. `children` are its actions. */
 export function ScreenHeader({ title, hasCloseButton = false, children }) {
@@ -46,6 +46,6 @@ export function TabHeader({ title, leading, color, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   actions: { minWidth: MIN_TOUCH_SIZE },
 });

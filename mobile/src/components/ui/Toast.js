@@ -5,17 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from './Notice';
 import { useEntranceAnimation } from './useEntranceAnimation';
 import { useLocale } from '../../i18n/LocaleProvider';
-import { shadows, spacing } from '../../theme';
+import { HEADER_HEIGHT, shadows, spacing } from '../../theme';
 
 const TOAST_DURATION_MS = 3500;
 
 const ToastContext = createContext(null);
 
+/** Sits below the header, so that Back stays visible. */
 function Toast({ message, tone }) {
   const insets = useSafeAreaInsets();
   const animation = useEntranceAnimation(-24);
   return (
-    <Animated.View style={[styles.toast, { top: insets.top + spacing.sm }, animation]}>
+    <Animated.View style={[styles.toast, { top: insets.top + HEADER_HEIGHT }, animation]}>
       <Notice message={message} tone={tone} style={styles.notice} />
     </Animated.View>
   );
