@@ -44,8 +44,7 @@ def find_server_codes() -> set[str]:
 
 def find_translated_codes() -> set[str]:
     """Reads English; the app's tests check that each language has the same keys."""
-    paths = (ROOT_DIRECTORY / "mobile/src/i18n/en").glob("*.json")
-    return {code for path in paths for code in json.loads(path.read_bytes()).get("errors", {})}
+    return set(json.loads((ROOT_DIRECTORY / "mobile/src/i18n/en.json").read_bytes())["errors"])
 
 
 def test_every_error_code_has_a_translation():

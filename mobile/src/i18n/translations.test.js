@@ -13,7 +13,7 @@ function listEntries(node, prefix = '') {
 }
 
 function listTranslations(language) {
-  return LANGUAGES[language].bundles.flatMap((bundle) => listEntries(bundle));
+  return listEntries(LANGUAGES[language].translation);
 }
 
 function getPlaceholdersByKey(language) {
@@ -48,10 +48,6 @@ const keyPrefixes = searchSource(/keyPrefix="(\w+)"/g).map(buildKeyPattern);
 
 it.each(['es', 'pt'])('%s has the keys and placeholders of English', (language) => {
   expect(getPlaceholdersByKey(language)).toEqual(getPlaceholdersByKey('en'));
-});
-
-it('defines each key in one file', () => {
-  expect(englishKeys.filter((key, index) => englishKeys.indexOf(key) !== index)).toEqual([]);
 });
 
 it('defines every literal key in the source', () => {
