@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, exists, or_
 from sqlalchemy.orm import aliased
 
 from mateada.reports.models import Report, ReportStatus, TargetType
-from mateada.visibility.users import UserId, is_moderator
+from mateada.visibility.users import UserId, is_moderator, is_user_deleted
 
 POST_TARGET_TYPES = (TargetType.REVIEW, TargetType.CHECKIN)
 
@@ -30,6 +30,7 @@ def has_open_report(
             report.target_id == target_id,
             or_(*(report.target_type == target_type for target_type in target_types)),
             report.status == ReportStatus.OPEN,
+            ~is_user_deleted(report.reporter_id),
         )
         .correlate_except(report)
     )

@@ -2,7 +2,9 @@ import pytest
 
 from mateada.posts.models import Post
 from mateada.users.models import User
+from tests.accounts.factories import delete_account
 from tests.factories import get_item_values
+from tests.moderation.factories import build_target, post_report
 
 
 @pytest.fixture
@@ -48,3 +50,18 @@ async def test_review_of_inactive_author_is_not_listed(
     response = await client.get(f"/variants/{variant.id}/reviews")
 
     assert get_item_values(response) == []
+
+
+async def test_report_of_deleted_account_shows_moderator_nothing(
+    client, factory, user, other_user, moderator, variant
+):
+    await factory.create_follow(other_user, user)
+    checkin = await factory.create_checkin(user, variant)
+    (
+        await post_report(client, other_user, build_target("checkin", checkin["id"]))
+    ).raise_for_status()
+    await delete_account(client, other_user)
+
+    response = await client.get(f"/posts/{checkin['id']}", headers=moderator.headers)
+
+    assert response.status_code == 404
