@@ -1,14 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -16,18 +7,8 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { useSheet } from './SheetProvider';
 import { useEntranceAnimation } from './useEntranceAnimation';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { createThemedStyles, spacing } from '../../theme';
-
-function useAndroidBackButton(onPress) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onPress]);
-}
 
 /**
  * The root of an element that is passed to `openSheet`.

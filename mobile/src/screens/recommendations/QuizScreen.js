@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -13,6 +14,7 @@ import {
   ScrollContent,
   TextButton,
 } from '../../components/ui';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { preferencesChanged } from '../../state/preferencesSlice';
 
 const QUESTIONS = [
@@ -43,6 +45,9 @@ export function QuizScreen() {
   const clearAnswer = (name) => setAnswer(name, null);
   const questionIndex = QUESTIONS.findIndex(({ name }) => !answers[name]);
   const question = QUESTIONS[questionIndex];
+  const showPreviousQuestion = () => clearAnswer(QUESTIONS[questionIndex - 1].name);
+  const isFocused = useIsFocused();
+  useAndroidBackButton(isFocused && questionIndex > 0 ? showPreviousQuestion : null);
 
   return (
     <Screen>
@@ -67,10 +72,7 @@ export function QuizScreen() {
               />
             ))}
             {questionIndex > 0 && (
-              <TextButton
-                label={t('quiz.previous')}
-                onPress={() => clearAnswer(QUESTIONS[questionIndex - 1].name)}
-              />
+              <TextButton label={t('quiz.previous')} onPress={showPreviousQuestion} />
             )}
           </>
         ) : (

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { QuizScreen } from './QuizScreen';
 import { buildBrandVariant } from '../../../test/discoveryFactories';
@@ -80,3 +81,16 @@ it('opens the guide for the chosen preparation', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('Guide', { preparation: 'terere' });
 });
+
+if (Platform.OS === 'android') {
+  it('returns to the previous question with the back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderScreen(QuizScreen, { user: null });
+    await pressButton('Mate');
+
+    const [, onBackPress] = addListener.mock.lastCall;
+    act(() => onBackPress());
+
+    expect(screen.getByRole('button', { name: 'Mate' })).toBeOnTheScreen();
+  });
+}
