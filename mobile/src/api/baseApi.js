@@ -9,7 +9,7 @@ export const baseApi = createApi({
   baseQuery: sendRequest,
   refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
   // Catalog: brands, variants and ratings. Post: one post, by ID. PostList: every list of posts.
-  // Profile: whatever is derived from a user's posts.
+  // Profile: data derived from a user's posts.
   tagTypes: ['Catalog', 'Post', 'PostList', 'Profile'],
   endpoints: () => ({}),
 });

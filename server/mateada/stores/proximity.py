@@ -37,7 +37,7 @@ def build_area_parameters(lat: float, lng: float, radius_km: float) -> dict[str,
     lat_delta = degrees(angle)
     contains_pole = abs(lat) + lat_delta >= 90
     lng_delta = 180 if contains_pole else degrees(asin(sin(angle) / cos(radians(lat))))
-    # The same box one full turn away covers whatever lies across the antimeridian.
+    # The same box one full turn away covers the part that lies across the antimeridian.
     wrapped_lng = lng - 360 if lng > 0 else lng + 360
     return {
         "origin_lat": lat,

@@ -24,7 +24,7 @@ def is_media_attached() -> ColumnElement[bool]:
 def is_media_visible(
     viewer_id: UserId, now: datetime | SQLColumnExpression[datetime]
 ) -> ColumnElement[bool]:
-    """A file has the audience of whatever uses it. Until then, only its owner sees it."""
+    """A file has the audience of the content that uses it, or else only its owner."""
     # Neither a block nor a suspension keeps a moderator from reviewing a file.
     is_under_review = or_(
         IS_AVATAR.where(~User.is_active | has_open_report(User.id, TargetType.USER)),

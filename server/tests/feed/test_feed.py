@@ -53,7 +53,7 @@ async def test_feed_merges_own_and_followed_posts(
 
 
 @pytest.mark.parametrize("post_count", [1, 12])
-async def test_feed_page_uses_2_statements_whatever_its_size(
+async def test_feed_page_uses_2_statements_at_any_size(
     client, factory, user, variant, executed_statements, post_count
 ):
     for _ in range(post_count):

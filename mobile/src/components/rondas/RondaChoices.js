@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { VISIBILITY_ICONS } from '../../lib/rondas';
-import { ListGroup } from '../ui';
-import { ChoiceRow } from './ChoiceRow';
+import { ChoiceRow, ListGroup } from '../ui';
 
 /**
  * @param {object} props

@@ -5,6 +5,7 @@ export { Button, TextButton } from './Button';
 export { Card } from './Card';
 export { Carousel } from './Carousel';
 export { Chip } from './Chip';
+export { ChoiceRow } from './ChoiceRow';
 export { DebouncedSearchField } from './DebouncedSearchField';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';

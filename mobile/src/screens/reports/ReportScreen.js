@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import inputLimits from '../../api/inputLimits.json';
 import { useCreateReportMutation } from '../../api/reports';
-import { ChoiceRow } from '../../components/rondas/ChoiceRow';
 import {
+  ChoiceRow,
   Column,
   FieldError,
   FormScreen,

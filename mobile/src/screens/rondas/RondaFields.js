@@ -3,8 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import inputLimits from '../../api/inputLimits.json';
-import { ChoiceRow } from '../../components/rondas/ChoiceRow';
-import { Chip, Column, FormTextField, ListGroup, Row, SectionHeader } from '../../components/ui';
+import {
+  Chip,
+  ChoiceRow,
+  Column,
+  FormTextField,
+  ListGroup,
+  Row,
+  SectionHeader,
+} from '../../components/ui';
 import { RONDA_TOPICS, VISIBILITY_ICONS } from '../../lib/rondas';
 import { spacing } from '../../theme';
 

@@ -1,4 +1,5 @@
-import { Icon, ListRow } from '../ui';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
 
 /** A `ListRow` with a selection mark. Pass `role="radio"` or `role="checkbox"`. */
 export function ChoiceRow({ isSelected, ...rowProps }) {
