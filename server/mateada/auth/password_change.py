@@ -25,7 +25,7 @@ async def confirm_password(
     user = await db_session.get_one(User, user_id, with_for_update={"key_share": True})
     if not await verify_password(password, user.password_hash):
         raise UnauthorizedError("wrong_password", "password is wrong", field="password")
-    await rate_limiter.discount_attempt(CONFIRMATION_LIMIT, user_id)
+    await rate_limiter.revert_attempt(CONFIRMATION_LIMIT, user_id)
 
 
 async def change_password(

@@ -55,8 +55,8 @@ async def verify_credentials(
         raise UnauthorizedError(
             "invalid_credentials", "email or password is wrong", field="password"
         )
-    await rate_limiter.discount_attempt(ADDRESS_LOGIN_LIMIT, client_address)
-    await rate_limiter.discount_attempt(EMAIL_LOGIN_LIMIT, body.email)
+    await rate_limiter.revert_attempt(ADDRESS_LOGIN_LIMIT, client_address)
+    await rate_limiter.revert_attempt(EMAIL_LOGIN_LIMIT, body.email)
     require_active_user(user)
     return user
 

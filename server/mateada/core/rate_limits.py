@@ -71,7 +71,7 @@ class RateLimiter:
                 retry_after=counter.expires_at - now,
             )
 
-    async def discount_attempt(self, limit: RateLimit, subject: object) -> None:
+    async def revert_attempt(self, limit: RateLimit, subject: object) -> None:
         """Reverts one attempt, for limits that count only failures."""
         async with self.engine.begin() as connection:
             await connection.execute(

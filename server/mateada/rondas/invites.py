@@ -49,7 +49,7 @@ async def lock_ronda_by_code(
             "invalid_invite_code", "inviteCode matches no Ronda", field="inviteCode"
         )
     for limit, subject in subjects.items():
-        await rate_limiter.discount_attempt(limit, subject)
+        await rate_limiter.revert_attempt(limit, subject)
     return ronda
 
 
@@ -114,5 +114,5 @@ async def deliver_invite_email(
     try:
         await email_sender.send_email(email)
     except ServiceUnavailableError:
-        await rate_limiter.discount_attempt(RECIPIENT_EMAIL_LIMIT, email.recipient)
+        await rate_limiter.revert_attempt(RECIPIENT_EMAIL_LIMIT, email.recipient)
         raise
