@@ -59,7 +59,13 @@ BRAND_VARIANT_NAMES = (
     .where(Variant.brand_id == Brand.id, ~Variant.hidden)
     .scalar_subquery()
 )
-BRAND_DESCRIPTION = func.coalesce(*(Brand.description[code.value].astext for code in Language))
+VIEWER_LANGUAGE = (
+    select(cast(User.language, Text)).where(User.id == VIEWER_ID).correlate(None).scalar_subquery()
+)
+BRAND_DESCRIPTION = func.coalesce(
+    func.jsonb_extract_path_text(Brand.description, VIEWER_LANGUAGE),
+    *(Brand.description[code.value].astext for code in Language),
+)
 
 
 def build_type_literal(target_type: TargetType) -> ColumnElement[TargetType]:

@@ -109,3 +109,15 @@ async def test_queues_count_their_targets(factory, moderation, user, other_user)
         "hidden": 1,
         "suspended": 1,
     }
+
+
+async def test_brand_preview_is_in_language_of_moderator(
+    client, factory, moderation, moderator, user
+):
+    await client.patch("/me", json={"language": "pt"}, headers=moderator.headers)
+    brand = await factory.create_brand(description={"en": "Finely milled.", "pt": "Moagem fina."})
+    await post_report(client, user, build_target("brand", brand.id))
+
+    [target] = await moderation.list_items("/queues/reports")
+
+    assert target["text"] == "Moagem fina."
