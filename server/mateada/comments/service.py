@@ -68,7 +68,7 @@ async def create_comment(
     await rate_limiter.count_attempt(COMMENT_LIMIT, author_id)
     await require_visible_post(db_session, post_id=post_id, viewer_id=author_id, lock=True)
     # The ID covers the text, so that a retry with edited text is not mistaken for a repeat.
-    comment_id = uuid5(author_id, f"comment/{post_id}/{body.idempotency_key}/{body.text}")
+    comment_id = uuid5(post_id, str(body.derive_resource_id(author_id)))
     values = {
         "id": comment_id,
         "post_id": post_id,
