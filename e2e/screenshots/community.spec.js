@@ -34,6 +34,7 @@ test('Blocking', async ({ api, app, captureScreen, t }) => {
   await app.selectTab(t('tabs.profile'));
   await app.pressButton(t('settings.title'));
   await app.pressButton(t('blocks.title'));
+  await expect(app.getByText(t('blocks.blocked', { name: user.displayName }))).toBeHidden();
   await captureScreen('people-blocked');
   await app.pressButton(`${t('blocks.unblock')}, ${user.displayName}`);
   await app.pressButton(t('blocks.unblock'));

@@ -64,7 +64,7 @@ def build_checkin(
     )
     recent_time = local_day - timedelta(minutes=random.randint(10, 240))
     if days_ago == 0:
-        consumed_at = min(consumed_at, recent_time)
+        consumed_at = max(min(consumed_at, recent_time), local_day.replace(hour=0, minute=0))
     return Post(
         id=derive_demo_id(f"checkin.{user.key}.{days_ago}{id_suffix}"),
         type=PostType.CHECKIN,

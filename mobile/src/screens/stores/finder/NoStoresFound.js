@@ -13,7 +13,7 @@ function MessageCard({ title, message, action, children }) {
     <Card>
       <Column gap="none">
         <Row gap="md">
-          <EmptyStateArt composition="sprigs" width={52} />
+          <EmptyStateArt composition="sprigs" width={38} />
           <Column gap="none" flex={1}>
             <AppText role="heading" variant="rowTitle">
               {title}
