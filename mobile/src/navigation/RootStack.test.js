@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { RootStack } from './RootStack';
 import { buildBadge, buildCheckin, buildVariant } from '../../test/factories';
 import { mockApi, mockList } from '../../test/mockApi';
 import { pressButton, renderWithProviders } from '../../test/render';
-import { RootStack } from './RootStack';
 
 it('starts on Welcome after a fresh install', async () => {
   await renderWithProviders(<RootStack />, { user: null });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { BrandDetailScreen } from './BrandDetailScreen';
 import { buildBrand, buildReview, buildVariant } from '../../../test/factories';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { pressButton, pressControl, renderScreen } from '../../../test/render';
 import { preferencesChanged } from '../../state/preferencesSlice';
-import { BrandDetailScreen } from './BrandDetailScreen';
 
 const serena = buildVariant({ id: 'variant-serena', name: 'Serena', reviewCount: 2, axes: null });
 

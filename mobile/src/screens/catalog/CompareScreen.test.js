@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { CompareScreen } from './CompareScreen';
 import { buildAxes, buildBrand, buildBrandSummary, buildVariant } from '../../../test/factories';
 import { mockApi, mockList } from '../../../test/mockApi';
 import { pressButton, renderScreen } from '../../../test/render';
-import { CompareScreen } from './CompareScreen';
 
 const canarias = buildVariant();
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { DayCheckinsScreen } from './DayCheckinsScreen';
 import { getRequests } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
-import { DayCheckinsScreen } from './DayCheckinsScreen';
 
 beforeEach(() =>
   renderScreen(DayCheckinsScreen, { params: { userId: 'user-1', date: '2027-03-09' } }),

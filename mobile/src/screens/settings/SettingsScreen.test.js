@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { SettingsScreen } from './SettingsScreen';
 import { getRequests, mockApi } from '../../../test/mockApi';
 import { pressButton, pressControl, renderScreen } from '../../../test/render';
-import { SettingsScreen } from './SettingsScreen';
 
 async function signOut() {
   const result = await renderScreen(SettingsScreen);
