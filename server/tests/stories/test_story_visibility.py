@@ -40,8 +40,9 @@ async def test_follower_has_access_until_expiry(client, clock, story, follower):
     assert await check_access(client, follower, story) == GRANTED
 
 
-async def test_expiry_ends_access_before_job_runs(client, clock, user, story, follower):
-    clock.advance_time(timedelta(hours=24))
+@pytest.mark.parametrize("hours", [24, 25])
+async def test_expiry_ends_access_before_job_runs(client, clock, user, story, follower, hours):
+    clock.advance_time(timedelta(hours=hours))
 
     assert await check_access(client, follower, story) == DENIED
     assert await check_access(client, user, story) == DENIED
