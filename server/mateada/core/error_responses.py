@@ -10,6 +10,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from mateada.core.database_errors import DATABASE_ERRORS, translate_database_error
+from mateada.core.error_log import describe_root_cause
 from mateada.core.errors import ApiError
 from mateada.core.schemas import Schema
 
@@ -36,7 +37,13 @@ def register_error_handlers(app: FastAPI) -> None:
         api_error = translate_database_error(error)
         if api_error is None:
             raise error
-        logger.error("path=%s code=%s", request.url.path, api_error.code, exc_info=error)
+        logger.error(
+            "path=%s code=%s: %s",
+            request.url.path,
+            api_error.code,
+            describe_root_cause(error),
+            exc_info=error,
+        )
         return await handle_api_error(request, api_error)
 
     for error_class in DATABASE_ERRORS:
